@@ -1,0 +1,36 @@
+export async function up(knex) {
+  await knex.raw(`
+    create table gear_items (
+      id uuid primary key default gen_random_uuid(),
+      company_id uuid not null references companies on delete cascade,
+      name text not null,
+      serial text,
+      condition text not null check (condition in ('good', 'worn', 'damaged')),
+      assigned_to uuid references users on delete set null,
+      due_back date,
+      -- True when the holder deleted their account without returning the item.
+      unreturned boolean not null default false,
+      retired boolean not null default false,
+      client_request_id text,
+      created_at timestamptz not null,
+      unique (company_id, client_request_id)
+    );
+    create index on gear_items (company_id, name, id);
+    create index on gear_items (assigned_to) where assigned_to is not null;
+
+    create table gear_events (
+      id uuid primary key default gen_random_uuid(),
+      gear_item_id uuid not null references gear_items on delete cascade,
+      type text not null,
+      holder_id uuid references users on delete set null,
+      admin_id uuid references users on delete set null,
+      condition text,
+      created_at timestamptz not null
+    );
+    create index on gear_events (gear_item_id, created_at);
+  `);
+}
+
+export async function down(knex) {
+  await knex.raw('drop table gear_events, gear_items cascade');
+}

@@ -1,0 +1,3 @@
+export function createLiveDelivery() {
+  return { start: async () => {}, stop: async () => {} };
+}

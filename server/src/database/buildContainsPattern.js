@@ -1,0 +1,4 @@
+/** Builds a LIKE pattern that matches `text` literally at any index. */
+export function buildContainsPattern(text) {
+  return `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+}

@@ -1,0 +1,22 @@
+import { once } from 'node:events';
+import { createApp } from './app.js';
+import { startJobRunner } from './jobs/jobRunner.js';
+
+/** Starts the HTTP listener and the job runner. `stop` finishes the requests in flight. */
+export async function startServer(context) {
+  const { config, database, liveDelivery } = context;
+  const jobRunner = await startJobRunner(context);
+  await liveDelivery.start();
+  const httpServer = createApp(context).listen(config.port, config.host);
+  await once(httpServer, 'listening');
+
+  async function stop() {
+    const closed = once(httpServer.close(), 'close');
+    await liveDelivery.stop();
+    await closed;
+    await jobRunner.stop();
+    await database.destroy();
+  }
+
+  return { port: httpServer.address().port, stop };
+}
