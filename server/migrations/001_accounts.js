@@ -24,7 +24,13 @@ export async function up(knex) {
       last_opened_at timestamptz,
       created_at timestamptz not null
     );
-    create index on users using gin (display_name gin_trgm_ops);
+
+    -- Removes case and accents, so that a search for "munoz" matches "Muñoz".
+    create function fold_text(value text) returns text
+      language sql immutable parallel safe
+      return lower(regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f]', '', 'g'));
+    create index on users using gin (fold_text(display_name) gin_trgm_ops);
+    create index on users (display_name, id);
 
     create table sessions (
       id uuid primary key default gen_random_uuid(),
@@ -51,5 +57,8 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('drop table rate_limits, password_resets, sessions, users cascade');
+  await knex.raw(`
+    drop table rate_limits, password_resets, sessions, users cascade;
+    drop function fold_text;
+  `);
 }
