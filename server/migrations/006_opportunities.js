@@ -1,5 +1,20 @@
 export async function up(knex) {
   await knex.raw(`
+    create extension if not exists cube;
+    create extension if not exists unaccent;
+
+    -- A coordinate as a point on the unit sphere. The straight-line distance between two such
+    -- points has the same order as the great-circle distance, and a GiST index can sort by it.
+    create function build_unit_vector(lat double precision, lng double precision) returns cube
+      immutable parallel safe
+      return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
+
+    -- Search ignores case, accents and hyphens.
+    create function normalize_search_text(value text) returns text
+      immutable parallel safe
+      return replace(lower(unaccent('unaccent', value)), '-', '');
+    create index on companies using gin (normalize_search_text(name) gin_trgm_ops);
+
     create table opportunities (
       id uuid primary key default gen_random_uuid(),
       company_id uuid not null references companies on delete cascade,
@@ -34,12 +49,21 @@ export async function up(knex) {
       created_by uuid references users on delete set null,
       client_request_id text,
       created_at timestamptz not null,
+      last_date date generated always as ((ends_at at time zone time_zone)::date) stored,
+      unit_vector cube generated always as (build_unit_vector(lat, lng)) stored,
+      search_text text generated always as (
+        normalize_search_text(title || ' ' || location_label || ' ' || description)
+      ) stored,
       unique (company_id, client_request_id),
       check (ends_at >= starts_at)
     );
-    create index on opportunities (starts_at, lat, lng) where status = 'open';
+    create index on opportunities (starts_at, id, ends_at, lat, lng) where status = 'open';
     create index on opportunities (lat, lng) where status = 'open';
+    create index on opportunities using gist (unit_vector) where status = 'open';
+    create index on opportunities using gin (search_text gin_trgm_ops) where status = 'open';
     create index on opportunities (company_id, status, starts_at);
+    create index on opportunities (created_by);
+    create index on opportunities (crew_id) where crew_id is not null;
 
     create table applications (
       id uuid primary key default gen_random_uuid(),
@@ -57,5 +81,8 @@ export async function up(knex) {
 }
 
 export async function down(knex) {
-  await knex.raw('drop table applications, opportunities cascade');
+  await knex.raw(`
+    drop table applications, opportunities cascade;
+    drop function build_unit_vector, normalize_search_text cascade;
+  `);
 }
