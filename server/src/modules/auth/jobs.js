@@ -1,3 +1,5 @@
+import { mailResetCode } from './passwordReset.js';
+
 async function deleteExpiredCredentials({ database, clock }) {
   const now = clock.now();
   await database('sessions').where('expiresAt', '<', now).delete();
@@ -7,4 +9,5 @@ async function deleteExpiredCredentials({ database, clock }) {
 
 export const authJobs = {
   deleteExpiredCredentials: { schedule: '17 * * * *', run: deleteExpiredCredentials },
+  mailResetCode: { run: mailResetCode },
 };

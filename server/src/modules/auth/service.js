@@ -9,7 +9,7 @@ import { createSession } from './sessions.js';
 const FAILED_SIGN_IN_LIMIT = { name: 'failedSignIns', points: 10, durationSeconds: 15 * 60 };
 const SIGN_UP_LIMIT = { name: 'signUps', points: 500, durationSeconds: 10 * 60 };
 
-async function startSession(context, userId) {
+export async function startSession(context, userId) {
   return { token: await createSession(context, userId), user: await getAccount(context, userId) };
 }
 
