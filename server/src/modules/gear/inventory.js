@@ -1,0 +1,69 @@
+import { isEmpty } from 'lodash-es';
+import { runTransaction } from '../../database/runTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { requireCompanyAdmin } from '../companies/access.js';
+import { recordGearEvents } from './history.js';
+import { getGearItem, lockGearItem } from './queries.js';
+
+export function createGearItem(context, adminId, companyId, input) {
+  return runTransaction(context, async (transactionContext) => {
+    const { database, clock } = transactionContext;
+    await requireCompanyAdmin(transactionContext, companyId, adminId);
+
+    const insertedItems = await database('gearItems')
+      .insert({ ...input, companyId, createdAt: clock.now() })
+      .onConflict(['companyId', 'clientRequestId'])
+      .ignore()
+      .returning('*');
+    await recordGearEvents(transactionContext, insertedItems, { type: 'added', adminId });
+
+    const { clientRequestId } = input;
+    const item =
+      insertedItems[0] ??
+      (await database('gearItems').where({ companyId, clientRequestId }).first('id'));
+    return getGearItem(transactionContext, adminId, item.id);
+  });
+}
+
+function buildItemChanges(item, changes) {
+  if (changes.dueBack && !item.assignedTo) {
+    throw new ApiError(
+      409,
+      'gear_not_issued',
+      `dueBack requires gear item ${item.id} to be issued`,
+    );
+  }
+  const itemChanges = { ...changes };
+  if ('dueBack' in changes && changes.dueBack !== item.dueBack) itemChanges.overdueNotified = false;
+  // Retiring an issued item writes it off, for example when it is lost on a fire.
+  if (changes.retired) {
+    Object.assign(itemChanges, { assignedTo: null, dueBack: null, unreturned: false });
+  }
+  return itemChanges;
+}
+
+function listChangeEventTypes(item, updatedItem) {
+  return [
+    updatedItem.condition !== item.condition && 'condition_changed',
+    updatedItem.retired && !item.retired && 'retired',
+    !updatedItem.retired && item.retired && 'restored',
+  ].filter(Boolean);
+}
+
+export function updateGearItem(context, adminId, gearItemId, changes) {
+  if (isEmpty(changes)) return getGearItem(context, adminId, gearItemId);
+
+  return runTransaction(context, async (transactionContext) => {
+    const item = await lockGearItem(transactionContext, adminId, gearItemId);
+    await transactionContext
+      .database('gearItems')
+      .where({ id: gearItemId })
+      .update(buildItemChanges(item, changes));
+
+    const updatedItem = { ...item, ...changes };
+    for (const type of listChangeEventTypes(item, updatedItem)) {
+      await recordGearEvents(transactionContext, [updatedItem], { type, adminId });
+    }
+    return getGearItem(transactionContext, adminId, gearItemId);
+  });
+}
