@@ -1,5 +1,9 @@
+import { chunk, map } from 'lodash-es';
 import { enqueueJob } from '../../jobs/enqueueJob.js';
 import { notificationEvents } from './events.js';
+
+// Keeps one insert below PostgreSQL's limit of 65,535 bound values.
+const BATCH_SIZE = 2_000;
 
 /**
  * @typedef {object} NewNotification
@@ -12,14 +16,8 @@ import { notificationEvents } from './events.js';
  * @property {string} [deduplicationKey] A user receives at most one notification per key.
  */
 
-/**
- * Writes inbox rows in the caller's transaction and queues their delivery.
- * @param {NewNotification[]} notifications
- */
-export async function createNotifications(context, notifications) {
-  if (notifications.length === 0) return;
-
-  const { database, clock } = context;
+async function insertNotifications(context, notifications) {
+  const { database, clock, liveDelivery } = context;
   const createdAt = clock.now();
   const rows = notifications.map((notification) => ({
     ...notification,
@@ -30,11 +28,19 @@ export async function createNotifications(context, notifications) {
     .insert(rows)
     .onConflict()
     .ignore()
-    .returning('id');
-
+    .returning(['id', 'userId']);
   if (insertedRows.length === 0) return;
-  const notificationIds = insertedRows.map((row) => row.id);
-  await enqueueJob(context, 'deliverNotifications', { notificationIds });
+
+  await liveDelivery.publish(database, map(insertedRows, 'userId'));
+  await enqueueJob(context, 'deliverNotifications', { notificationIds: map(insertedRows, 'id') });
+}
+
+/**
+ * Writes inbox rows in the caller's transaction. They are delivered when it commits.
+ * @param {NewNotification[]} notifications
+ */
+export async function createNotifications(context, notifications) {
+  for (const batch of chunk(notifications, BATCH_SIZE)) await insertNotifications(context, batch);
 }
 
 /** Notifies every admin of `companyId`. */

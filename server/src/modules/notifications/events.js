@@ -8,6 +8,7 @@ import { membershipEvents } from '../memberships/events.js';
 import { offerEvents } from '../offers/events.js';
 import { opportunityEvents } from '../opportunities/events.js';
 import { readinessEvents } from '../readiness/events.js';
+import { testAlertEvents } from './testAlertEvents.js';
 
 /**
  * @typedef {object} NotificationEvent
@@ -29,4 +30,5 @@ export const notificationEvents = {
   ...calloutEvents,
   ...assignmentEvents,
   ...gearEvents,
+  ...testAlertEvents,
 };

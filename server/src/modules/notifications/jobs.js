@@ -1,1 +1,7 @@
-export const notificationJobs = {};
+import { deliverNotifications } from './deliverNotifications.js';
+import { mailUnseenOffers } from './mailUnseenOffers.js';
+
+export const notificationJobs = {
+  deliverNotifications: { workerPool: 'push', run: deliverNotifications },
+  mailUnseenOffers: { workerPool: 'mail', schedule: '* * * * *', run: mailUnseenOffers },
+};
