@@ -1,1 +1,135 @@
-export const offerRoutes = [];
+import { z } from 'zod';
+import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
+import { fetchPendingOfferPage, getOffer } from './offerDetails.js';
+import {
+  candidateQuerySchema,
+  candidateSchema,
+  memberOfferSchema,
+  offerQuerySchema,
+  offerSchema,
+  opportunityOfferPageSchema,
+  recordAnswerSchema,
+  sendOffersSchema,
+  withdrawOfferSchema,
+} from './schemas.js';
+import {
+  answerOwnOffer,
+  cancelMemberOffer,
+  listOpportunityCandidates,
+  listOpportunityOffers,
+  markOfferSeen,
+  recordAnswer,
+  sendOpportunityOffers,
+  withdrawOwnOffer,
+} from './service.js';
+
+export const offerRoutes = [
+  {
+    method: 'get',
+    path: '/opportunities/:id/candidates',
+    operationId: 'listCandidates',
+    summary: 'List the active members with their eligibility for an offer',
+    params: idParamsSchema,
+    query: candidateQuerySchema,
+    response: createPageSchema(candidateSchema),
+    handle: (context, { user, params, query }) =>
+      listOpportunityCandidates(context, params.id, user.id, query),
+  },
+  {
+    method: 'post',
+    path: '/opportunities/:id/offers',
+    operationId: 'sendOffers',
+    summary: 'Send offers to all of the members, or to none when one is not eligible',
+    params: idParamsSchema,
+    body: sendOffersSchema,
+    status: 201,
+    response: z.strictObject({ items: z.array(memberOfferSchema) }),
+    handle: (context, { user, params, body }) =>
+      sendOpportunityOffers(context, params.id, user.id, body),
+  },
+  {
+    method: 'get',
+    path: '/opportunities/:id/offers',
+    operationId: 'listOpportunityOffers',
+    summary: 'List the offers of an opportunity with its progress per position',
+    params: idParamsSchema,
+    query: offerQuerySchema,
+    response: opportunityOfferPageSchema,
+    handle: (context, { user, params, query }) =>
+      listOpportunityOffers(context, params.id, user.id, query),
+  },
+  {
+    method: 'get',
+    path: '/me/offers',
+    operationId: 'listPendingOffers',
+    summary: 'List the offers that wait for my answer',
+    query: offerQuerySchema,
+    response: createPageSchema(offerSchema),
+    handle: (context, { user, query }) => fetchPendingOfferPage(context, user.id, query),
+  },
+  {
+    method: 'get',
+    path: '/offers/:id',
+    operationId: 'getOffer',
+    summary: 'Get an offer, as its worker or an admin of its company',
+    params: idParamsSchema,
+    response: offerSchema,
+    handle: (context, { user, params }) => getOffer(context, params.id, user.id),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/seen',
+    operationId: 'markOfferSeen',
+    summary: 'Record that the worker opened the offer',
+    params: idParamsSchema,
+    handle: (context, { user, params }) => markOfferSeen(context, params.id, user.id),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/accept',
+    operationId: 'acceptOffer',
+    summary: 'Accept an offer',
+    params: idParamsSchema,
+    response: offerSchema,
+    handle: (context, { user, params }) => answerOwnOffer(context, params.id, user.id, 'accepted'),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/decline',
+    operationId: 'declineOffer',
+    summary: 'Decline an offer',
+    params: idParamsSchema,
+    response: offerSchema,
+    handle: (context, { user, params }) => answerOwnOffer(context, params.id, user.id, 'declined'),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/withdraw',
+    operationId: 'withdrawOffer',
+    summary: 'Withdraw from an accepted offer before check-in',
+    params: idParamsSchema,
+    body: withdrawOfferSchema,
+    response: offerSchema,
+    handle: (context, { user, params, body }) =>
+      withdrawOwnOffer(context, params.id, user.id, body),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/cancel',
+    operationId: 'cancelOffer',
+    summary: 'Cancel a pending offer, or an accepted one before check-in, as an admin',
+    params: idParamsSchema,
+    response: memberOfferSchema,
+    handle: (context, { user, params }) => cancelMemberOffer(context, params.id, user.id),
+  },
+  {
+    method: 'post',
+    path: '/offers/:id/recorded-answer',
+    operationId: 'recordOfferAnswer',
+    summary: 'Record an answer that the worker gave by phone, as an admin',
+    params: idParamsSchema,
+    body: recordAnswerSchema,
+    response: memberOfferSchema,
+    handle: (context, { user, params, body }) => recordAnswer(context, params.id, user.id, body),
+  },
+];
