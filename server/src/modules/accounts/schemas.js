@@ -21,6 +21,7 @@ export const emergencyContactSchema = z
 
 const editableFields = {
   displayName: createTextSchema(1, 80),
+  photoKey: idSchema.nullable(),
   homeBase: allowNull(locationSchema),
   phone: phoneSchema.nullable(),
   phoneVisible: z.boolean(),
@@ -41,7 +42,6 @@ export const accountSchema = z
     id: idSchema,
     email: z.string(),
     displayName: z.string(),
-    photoKey: idSchema.nullable(),
     createdAt: timestampSchema,
     companies: z.array(
       z.strictObject({ ...companySummarySchema.shape, role: z.enum(['owner', 'admin']) }),

@@ -1,4 +1,6 @@
 import { isEmpty } from 'lodash-es';
+import { runTransaction } from '../../database/runTransaction.js';
+import { deleteFiles, requireAttachableFile } from '../files/attachments.js';
 import { accountSchema } from './schemas.js';
 
 const ACCOUNT_COLUMNS = Object.keys(accountSchema.shape).filter((field) => field !== 'companies');
@@ -13,7 +15,29 @@ export async function getAccount({ database }, userId) {
   return { ...user, companies };
 }
 
-export async function updateAccount(context, userId, changes) {
-  if (!isEmpty(changes)) await context.database('users').where({ id: userId }).update(changes);
-  return getAccount(context, userId);
+/** Checks that `photoKey` can be attached and deletes the photo that it replaces. */
+async function preparePhotoChange(context, userId, photoKey) {
+  const user = await context
+    .database('users')
+    .where({ id: userId })
+    .forNoKeyUpdate()
+    .first('photoKey');
+  if (photoKey === user.photoKey) return;
+
+  if (photoKey) {
+    await requireAttachableFile(context, { fileKey: photoKey, userId, purpose: 'photo' });
+  }
+  await deleteFiles(context, [user.photoKey]);
+}
+
+export function updateAccount(context, userId, changes) {
+  return runTransaction(context, async (transactionContext) => {
+    if (changes.photoKey !== undefined) {
+      await preparePhotoChange(transactionContext, userId, changes.photoKey);
+    }
+    if (!isEmpty(changes)) {
+      await transactionContext.database('users').where({ id: userId }).update(changes);
+    }
+    return getAccount(transactionContext, userId);
+  });
 }

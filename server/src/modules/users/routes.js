@@ -1,4 +1,5 @@
-import { createPageSchema } from '../../http/schemas.js';
+import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
+import { getProfile, profileSchema } from './profile.js';
 import { searchUsers, userSearchQuerySchema, userSearchResultSchema } from './searchUsers.js';
 
 export const userRoutes = [
@@ -10,5 +11,14 @@ export const userRoutes = [
     query: userSearchQuerySchema,
     response: createPageSchema(userSearchResultSchema),
     handle: (context, { query }) => searchUsers(context, query),
+  },
+  {
+    method: 'get',
+    path: '/users/:id',
+    operationId: 'getProfile',
+    summary: 'Get a profile with the details that the caller may see',
+    params: idParamsSchema,
+    response: profileSchema,
+    handle: (context, { user, params }) => getProfile(context, user.id, params.id),
   },
 ];

@@ -1,0 +1,97 @@
+import { difference, isMatch, uniq } from 'lodash-es';
+import { runTransaction } from '../../database/runTransaction.js';
+import {
+  createForbiddenError,
+  createNotFoundError,
+  createValidationError,
+} from '../../http/ApiError.js';
+import { catalog } from '../catalog/catalog.js';
+import { resolveCertification } from '../catalog/matching.js';
+import { deleteFiles, requireAttachableFile } from '../files/attachments.js';
+import { enforceRecordLimit } from '../users/recordLimit.js';
+import { listCertifications } from './listCertifications.js';
+
+function validateDateOrder({ issuedOn, expiresOn }) {
+  if (expiresOn !== null && expiresOn < issuedOn) {
+    throw createValidationError({ expiresOn: `must not be before issuedOn ${issuedOn}` });
+  }
+}
+
+function validateLowerCodes(name, lowerCodes) {
+  const { code } = resolveCertification(name);
+  const allowedCodes = catalog.certifications.find((entry) => entry.code === code)?.lowerCodes;
+  const [invalidCode] = difference(lowerCodes, allowedCodes);
+  if (invalidCode !== undefined) {
+    throw createValidationError({ lowerCodes: `${invalidCode} is not below ${name}` });
+  }
+}
+
+function addMatchKeys(row) {
+  return { ...row, matchKeys: resolveCertification(row.name).matchKeys };
+}
+
+async function getOwnCertification(context, userId, id) {
+  const [certification] = await listCertifications(
+    context,
+    { id },
+    { viewerId: userId, includeFiles: true },
+  );
+  return certification;
+}
+
+async function lockOwnRow({ database }, userId, id) {
+  const row = await database('certifications').where({ id }).forUpdate().first();
+  if (!row) throw createNotFoundError('certification', id);
+  if (row.userId !== userId) throw createForbiddenError(`certification ${id} is another user's`);
+  return row;
+}
+
+/** Adds the certification and, with the same issuer and dates, each of `lowerCodes`. */
+export function createCertification(context, userId, { name, fileKey, lowerCodes, ...details }) {
+  validateDateOrder(details);
+  validateLowerCodes(name, lowerCodes);
+  const rows = [{ name, fileKey }, ...uniq(lowerCodes).map((code) => ({ name: code }))].map((row) =>
+    addMatchKeys({ ...row, ...details, userId }),
+  );
+
+  return runTransaction(context, async (transactionContext) => {
+    if (fileKey) {
+      await requireAttachableFile(transactionContext, { fileKey, userId, purpose: 'document' });
+    }
+    const [{ id }] = await transactionContext.database('certifications').insert(rows, ['id']);
+    await enforceRecordLimit(transactionContext, 'certifications', userId);
+    return getOwnCertification(transactionContext, userId, id);
+  });
+}
+
+async function applyChanges(context, row, changes) {
+  const { id, userId } = row;
+  const updatedRow = addMatchKeys({ ...row, ...changes });
+  const { fileKey } = updatedRow;
+  const isFileChanged = fileKey !== row.fileKey;
+  validateDateOrder(updatedRow);
+
+  if (isFileChanged && fileKey) {
+    await requireAttachableFile(context, { fileKey, userId, purpose: 'document' });
+  }
+  await context.database('certifications').where({ id }).update(updatedRow);
+  await context.database('verifications').where({ certificationId: id }).delete();
+  if (isFileChanged) await deleteFiles(context, [row.fileKey]);
+}
+
+/** Any changed value clears the verifications. A replaced card file is deleted. */
+export function updateCertification(context, userId, id, changes) {
+  return runTransaction(context, async (transactionContext) => {
+    const row = await lockOwnRow(transactionContext, userId, id);
+    if (!isMatch(row, changes)) await applyChanges(transactionContext, row, changes);
+    return getOwnCertification(transactionContext, userId, id);
+  });
+}
+
+export function deleteCertification(context, userId, id) {
+  return runTransaction(context, async (transactionContext) => {
+    const { fileKey } = await lockOwnRow(transactionContext, userId, id);
+    await transactionContext.database('certifications').where({ id }).delete();
+    await deleteFiles(transactionContext, [fileKey]);
+  });
+}
