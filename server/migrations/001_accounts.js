@@ -4,11 +4,17 @@ export async function up(knex) {
     create extension if not exists pg_trgm;
     create extension if not exists btree_gist;
 
+    -- Removes case and accents, so that a search for "munoz" matches "Muñoz".
+    create function fold_text(value text) returns text
+      language sql immutable parallel safe
+      return lower(regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f]', '', 'g'));
+
     create table users (
       id uuid primary key default gen_random_uuid(),
       email citext not null unique,
       password_hash text not null,
       display_name text not null default '',
+      search_name text generated always as (fold_text(display_name)) stored,
       home_base jsonb,
       phone text,
       phone_visible boolean not null default false,
@@ -24,12 +30,7 @@ export async function up(knex) {
       last_opened_at timestamptz,
       created_at timestamptz not null
     );
-
-    -- Removes case and accents, so that a search for "munoz" matches "Muñoz".
-    create function fold_text(value text) returns text
-      language sql immutable parallel safe
-      return lower(regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f]', '', 'g'));
-    create index on users using gin (fold_text(display_name) gin_trgm_ops);
+    create index on users using gin (search_name gin_trgm_ops);
     create index on users (display_name, id);
 
     create table sessions (

@@ -34,7 +34,7 @@ export function searchUsers({ database }, { search, ...page }) {
     query.where({ email: search });
   } else {
     for (const word of search.split(/\s+/, MAX_SEARCH_WORD_COUNT)) {
-      query.whereRaw('fold_text(display_name) like fold_text(?)', [buildContainsPattern(word)]);
+      query.whereRaw('search_name like fold_text(?)', [buildContainsPattern(word)]);
     }
   }
 
