@@ -10,6 +10,8 @@ export async function up(knex) {
       width integer,
       height integer,
       duration_seconds real,
+      -- The average color of the thumbnail; null for a file without a thumbnail.
+      placeholder_color text,
       created_at timestamptz not null
     );
     create index on files (uploader_id);
@@ -26,7 +28,9 @@ export async function up(knex) {
       logo_key uuid references files on delete set null,
       join_code text unique,
       created_by uuid references users on delete set null,
-      created_at timestamptz not null
+      client_request_id text,
+      created_at timestamptz not null,
+      unique (created_by, client_request_id)
     );
     create index on companies (logo_key) where logo_key is not null;
 
