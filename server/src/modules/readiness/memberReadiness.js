@@ -1,0 +1,96 @@
+import { addHours } from 'date-fns';
+import { groupBy } from 'lodash-es';
+import { findUnmetRequirements } from '../catalog/matching.js';
+import { selectUserSummary } from '../users/summary.js';
+import { addCalendarDays } from './calendarDates.js';
+
+export const RED_CARD_CODE = 'RED-CARD';
+export const EXPIRY_WARNING_DAYS = 30;
+const REFRESHER_CODE = 'RT-130';
+const BASIC_TRAINING_CODE = 'S-130';
+const ANNUAL_CODES = [RED_CARD_CODE, REFRESHER_CODE, 'WCT-ARDUOUS'];
+const AVAILABILITY_PERIOD_DAYS = 14;
+// A member who reports within this time already counts as assigned.
+const ASSIGNMENT_LEAD_HOURS = 24;
+
+/** A subquery of the marks of the joined `users` row in the period that a callout would cover. */
+export function queryUpcomingAvailability(database, today) {
+  return database('availability')
+    .where('availability.userId', database.ref('users.id'))
+    .whereBetween('date', [today, addCalendarDays(today, AVAILABILITY_PERIOD_DAYS - 1)]);
+}
+
+function listActiveMembers({ database, clock }, companyId, today) {
+  const now = clock.now();
+  const currentOffers = database('offers')
+    .join('opportunities', 'opportunities.id', 'offers.opportunityId')
+    .where({ 'offers.userId': database.ref('users.id'), 'offers.status': 'accepted' })
+    .where('offers.endsAt', '>', now)
+    .where('offers.startsAt', '<', addHours(now, ASSIGNMENT_LEAD_HOURS));
+  const upcomingMarks = queryUpcomingAvailability(database, today);
+  const selectExists = (field, query) => database.raw('exists ? as ??', [query, field]);
+
+  return database('memberships')
+    .join('users', 'users.id', 'memberships.userId')
+    .where({ 'memberships.companyId': companyId, 'memberships.status': 'active' })
+    .select(
+      'memberships.id as membershipId',
+      'memberships.userId',
+      selectUserSummary(database),
+      selectExists('isCommitted', currentOffers),
+      selectExists('isAssigned', currentOffers.clone().where({ companyId })),
+      selectExists('hasMarkedAvailability', upcomingMarks),
+      selectExists(
+        'isMarkedAvailable',
+        upcomingMarks.clone().where({ date: today, state: 'available' }),
+      ),
+    );
+}
+
+/** Basic training stands in for the refresher during the first year. */
+function isInFirstYear(certifications, today) {
+  return certifications.some(
+    ({ matchKeys, issuedOn }) =>
+      matchKeys.includes(BASIC_TRAINING_CODE) && issuedOn > addCalendarDays(today, -365),
+  );
+}
+
+function getIssueType(expiresOn, today) {
+  if (expiresOn === null) return 'missing';
+  return expiresOn < today ? 'expired' : 'expiring';
+}
+
+function findCertificationIssues(certifications, today) {
+  const codes = isInFirstYear(certifications, today)
+    ? ANNUAL_CODES.filter((code) => code !== REFRESHER_CODE)
+    : ANNUAL_CODES;
+  const firstDateAfterWarning = addCalendarDays(today, EXPIRY_WARNING_DAYS + 1);
+
+  return findUnmetRequirements(certifications, codes, firstDateAfterWarning).map(
+    ({ name, expiresOn }) => ({
+      type: getIssueType(expiresOn, today),
+      certificationCode: name,
+      expiresOn,
+    }),
+  );
+}
+
+/** Lists every active member with `issues`, `isAvailable` and `isAssigned`, in two statements. */
+export async function listMemberReadiness(context, companyId, today) {
+  const members = await listActiveMembers(context, companyId, today);
+  const certifications = await context
+    .database('certifications')
+    .join('memberships', 'memberships.userId', 'certifications.userId')
+    .where({ companyId, status: 'active' })
+    .whereRaw('match_keys && ?', [[...ANNUAL_CODES, BASIC_TRAINING_CODE]])
+    .select('certifications.userId', 'matchKeys', 'issuedOn', 'expiresOn');
+  const certificationsByUserId = groupBy(certifications, 'userId');
+
+  return members.map(({ isCommitted, isMarkedAvailable, hasMarkedAvailability, ...member }) => {
+    const issues = findCertificationIssues(certificationsByUserId[member.userId] ?? [], today);
+    if (!hasMarkedAvailability && !isCommitted) {
+      issues.push({ type: 'unmarked', certificationCode: null, expiresOn: null });
+    }
+    return { ...member, issues, isAvailable: isMarkedAvailable && !isCommitted };
+  });
+}
