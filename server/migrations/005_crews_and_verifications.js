@@ -3,12 +3,12 @@ export async function up(knex) {
     create table crews (
       id uuid primary key default gen_random_uuid(),
       company_id uuid not null references companies on delete cascade,
-      name text not null,
+      name citext not null,
       -- [{ code, count }]
       positions jsonb not null,
-      created_at timestamptz not null
+      created_at timestamptz not null,
+      constraint crews_unique_name unique (company_id, name)
     );
-    create index on crews (company_id);
 
     create table crew_members (
       crew_id uuid not null references crews on delete cascade,

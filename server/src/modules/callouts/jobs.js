@@ -1,1 +1,5 @@
-export const calloutJobs = {};
+import { backfillOpportunity } from './backfill.js';
+
+export const calloutJobs = {
+  backfillOpportunity: { run: backfillOpportunity },
+};
