@@ -45,7 +45,7 @@ export async function createNotifications(context, notifications) {
 
 /** Notifies every admin of `companyId`. */
 export async function notifyCompanyAdmins(context, companyId, notification) {
-  const adminIds = await context.database('companyAdmins').where({ companyId }).pluck('userId');
+  const adminIds = await context.database('companyAdmins').where({ companyId }).pluck('user_id');
   await createNotifications(
     context,
     adminIds.map((userId) => ({ ...notification, userId, companyId })),

@@ -1,7 +1,7 @@
 import { fetchPage } from '../../database/fetchPage.js';
+import { runTransaction } from '../../database/runTransaction.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { consumeRateLimit } from '../../http/rateLimits.js';
-import { runTransaction } from '../../database/runTransaction.js';
 import { createNotifications } from './createNotifications.js';
 import { renderNotification } from './renderNotification.js';
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import {
+  allowNull,
   createPageQuerySchema,
   createPageSchema,
   createTextSchema,
@@ -7,6 +8,7 @@ import {
   timestampInputSchema,
   timestampSchema,
 } from '../../http/schemas.js';
+import { offerSchema } from '../offers/schemas.js';
 import { NOTIFICATION_TYPES, TARGET_TYPES } from './types.js';
 
 // Below the 30 s idle timeout that is common in proxies and mobile networks.
@@ -32,7 +34,9 @@ export const notificationQuerySchema = createPageQuerySchema(timestampInputSchem
 export const notificationPageSchema = createPageSchema(notificationSchema);
 export const unreadCountSchema = z.strictObject({ unreadCount: z.int() });
 
-const alertSchema = z.strictObject({ ...notificationSchema.shape }).meta({ id: 'Alert' });
+const alertSchema = z
+  .strictObject({ ...notificationSchema.shape, offer: allowNull(offerSchema) })
+  .meta({ id: 'Alert' });
 
 export const alertQuerySchema = z.object({
   cursor: z

@@ -6,7 +6,7 @@ export async function deletePosts(context, conditions) {
   const fileKeys = await context
     .database('media')
     .whereIn('postId', selectPosts().select('id'))
-    .pluck('fileKey');
+    .pluck('file_key');
   await selectPosts().delete();
   await deleteFiles(context, fileKeys);
 }

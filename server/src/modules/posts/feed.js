@@ -4,6 +4,7 @@ import { createNotFoundError } from '../../http/ApiError.js';
 import { selectCompanySummary } from '../companies/summary.js';
 import { listMedia } from '../files/mediaItems.js';
 import { selectUserSummary } from '../users/summary.js';
+import { selectVisiblePosts } from './access.js';
 
 const VIEWER_COLUMNS = `
   (select count(*) from post_likes where post_id = posts.id) as like_count,
@@ -12,17 +13,6 @@ const VIEWER_COLUMNS = `
   posts.author_id = :viewerId or exists (
     select from company_admins where company_id = posts.company_id and user_id = :viewerId
   ) as can_delete`;
-
-/** Selects the posts that are not hidden and have no block between their author and the viewer. */
-export function selectVisiblePosts(database, viewerId) {
-  return database('posts').whereRaw(
-    `not posts.hidden and posts.author_id not in (
-       select blocked_user_id from blocks where user_id = :viewerId
-       union all
-       select user_id from blocks where blocked_user_id = :viewerId)`,
-    { viewerId },
-  );
-}
 
 function selectPostRecords(database, viewerId) {
   return selectVisiblePosts(database, viewerId)

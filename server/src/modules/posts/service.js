@@ -6,8 +6,9 @@ import {
 } from '../../http/ApiError.js';
 import { findAdminRole, requireCompanyAdmin } from '../companies/access.js';
 import { attachMedia } from '../files/mediaItems.js';
+import { selectVisiblePosts } from './access.js';
 import { deletePosts } from './deleteUserPosts.js';
-import { getPost, selectVisiblePosts } from './feed.js';
+import { getPost } from './feed.js';
 import { HIDING_REPORT_COUNT } from './limits.js';
 
 async function attachPostMedia(context, postId, userId, fileKeys) {

@@ -1,0 +1,137 @@
+/**
+ * The demo feed, newest first. `author` is a worker's display name and `company` a key of the
+ * seeded companies. `photos` are scene names.
+ */
+export const POST_CONTENTS = [
+  {
+    company: 'juniperRidge',
+    hoursAgo: 3,
+    likeCount: 48,
+    photos: ['crew'],
+    text: 'Crew 2 is home after 14 days on Flat Top. Four miles of line, no injuries.',
+  },
+  {
+    author: 'Sofía Lemus',
+    hoursAgo: 7,
+    likeCount: 12,
+    text: 'Passed my pack test in 41:20. Any advice on boots before the next roll?',
+  },
+  {
+    author: 'Ruben Castañeda',
+    hoursAgo: 11,
+    likeCount: 37,
+    photos: ['nightFire', 'camp', 'dawn'],
+    text: 'Turno de noche en la División C. La línea aguantó. Orgulloso de esta cuadrilla. 🔥',
+  },
+  {
+    company: 'highDesert',
+    hoursAgo: 20,
+    likeCount: 15,
+    photos: ['training'],
+    text: 'Twenty-two new firefighters finished S-130 and S-190 today. Companies, they are ready to work.',
+  },
+  {
+    author: 'Marisol Reyes',
+    hoursAgo: 27,
+    likeCount: 41,
+    photos: ['sunset', 'helicopter'],
+    text: 'Six more tasks signed off in my crew boss book. Thanks to everyone who let me run the morning briefing.',
+  },
+  {
+    author: 'Mateo Aguilar',
+    hoursAgo: 33,
+    likeCount: 23,
+    text: 'Es mi primera temporada. Ya terminé S-130 y S-190 y me falta la prueba física. ¿Cuántas semanas entrenaron con la mochila?',
+  },
+  {
+    author: 'Ada Whitehorse',
+    hoursAgo: 46,
+    likeCount: 56,
+    text: 'From your line EMT: tape a hot spot when you first feel it, not at lunch. Dry socks at midday. And tell someone if you get a headache or stop sweating. Nobody will think less of you.',
+  },
+  {
+    company: 'cascade',
+    hoursAgo: 55,
+    likeCount: 19,
+    photos: ['engine'],
+    text: 'Engine 63 passed inspection this morning. New pump, new hose packs, same coffee stain on the dash.',
+  },
+  {
+    author: 'Hannah Lindqvist',
+    hoursAgo: 70,
+    likeCount: 33,
+    photos: ['smoke'],
+    text: 'The column stood up at 1400, right when the forecast said it would. We were already in the safety zone eating lunch. Read your weather.',
+  },
+  {
+    author: 'Colby Renner',
+    hoursAgo: 82,
+    likeCount: 6,
+    text: 'Driving from Eugene to Redmond for the saw course. I have three free seats if anyone wants to split fuel.',
+  },
+  {
+    company: 'agency',
+    hoursAgo: 98,
+    likeCount: 21,
+    photos: ['helicopter'],
+    text: 'The Rye Grass Fire is contained at 1,840 acres. Thank you to the contract crews and to the ranchers who opened their gates.',
+  },
+  {
+    author: 'Marisol Reyes',
+    hoursAgo: 120,
+    likeCount: 44,
+    text: 'Para los nuevos: tengan lista la maleta de 14 días desde hoy. Red card, botas ya amoldadas, calcetines de lana y sus medicinas. Cuando llaman, hay dos horas para llegar.',
+  },
+  {
+    author: 'Nora Hale',
+    hoursAgo: 140,
+    likeCount: 29,
+    photos: ['forest', 'dawn', 'camp', 'sunset'],
+    text: 'Five days spiked out in the Ochocos. Hard to complain about the office.',
+  },
+  {
+    author: 'Ben Okada',
+    hoursAgo: 165,
+    likeCount: 9,
+    text: 'Found a pair of prescription safety glasses at the Sisters camp wash station. I left them with the camp manager.',
+  },
+  {
+    company: 'juniperRidge',
+    hoursAgo: 190,
+    likeCount: 27,
+    text: 'Refresher reminder: your RT-130 has to be current through the last day of an assignment. Add the new card to your profile so we can call you.',
+  },
+  {
+    author: 'Tiana Brooks',
+    hoursAgo: 220,
+    likeCount: 35,
+    photos: ['dawn'],
+    text: 'First full roll done. I have never been this tired or slept this well.',
+  },
+  {
+    author: 'Ruben Castañeda',
+    hoursAgo: 260,
+    likeCount: 31,
+    text: 'Si no entendiste algo en la reunión de la mañana, pregunta. Todos deben conocer las rutas de escape y las zonas de seguridad antes de empezar.',
+  },
+  {
+    author: 'Renee Thibodeaux',
+    hoursAgo: 300,
+    likeCount: 52,
+    photos: ['camp'],
+    text: 'The weeks after a long season can be harder than the season. Call the people you worked beside and ask how they are doing.',
+  },
+  {
+    company: 'highDesert',
+    hoursAgo: 350,
+    likeCount: 11,
+    text: 'Pack test basics: 3 miles, 45 pounds, 45 minutes, no running. We supply the vests. Bring water and shoes you have already trained in.',
+  },
+  {
+    author: 'Desmond Achterberg',
+    hoursAgo: 410,
+    likeCount: 18,
+    photos: ['forest'],
+    text: 'This unit was a dog-hair thicket three years ago. Thinned, piled, burned, and now the grass is back.',
+  },
+];
