@@ -3,7 +3,8 @@ export async function up(knex) {
     create table memberships (
       id uuid primary key default gen_random_uuid(),
       company_id uuid not null references companies on delete cascade,
-      -- Null while an invite waits for invited_email to sign up.
+      -- Null until an invite to invited_email is accepted, so that no query can reveal whether
+      -- the address has an account, or whose it is.
       user_id uuid references users on delete cascade,
       invited_email citext,
       invited_name text,
@@ -12,6 +13,8 @@ export async function up(knex) {
       positions_of_interest text[] not null default '{}',
       share_phone boolean not null default false,
       invited_at timestamptz not null,
+      joined_at timestamptz,
+      mail_pending boolean not null default false,
       unique (company_id, user_id),
       unique (company_id, invited_email),
       check (user_id is not null or invited_email is not null)

@@ -24,6 +24,7 @@ function buildMembershipRows(clock, { companies, users, workers, juniperMembers 
     positionsOfInterest: listPositionsOfInterest(worker),
     sharePhone: index % 17 !== 16,
     invitedAt: subDays(clock.now(), 120 - index),
+    joinedAt: subDays(clock.now(), 119 - index),
   });
   const buildRow = (company, worker, status, ageHours) => ({
     companyId: company.id,

@@ -1,0 +1,90 @@
+import { isEmpty, isUndefined, omit, omitBy } from 'lodash-es';
+import { fetchPage } from '../../database/fetchPage.js';
+import { runTransaction } from '../../database/runTransaction.js';
+import { selectCompanySummary } from '../companies/summary.js';
+import { lockOwnMembership, matchOwnMemberships, requireStatus } from './access.js';
+import { activateMembership } from './activateMembership.js';
+import { notifyAdmins } from './notify.js';
+
+export const OPEN_STATUSES = ['active', 'invited', 'requested'];
+
+function queryOwnMemberships(database, userId) {
+  return database('memberships')
+    .join('companies', 'companies.id', 'memberships.companyId')
+    .where(matchOwnMemberships(database, userId))
+    .select(
+      'memberships.id',
+      'companyId',
+      'status',
+      'positionsOfInterest',
+      'invitedAt',
+      'sharePhone',
+      selectCompanySummary(database),
+      { userId: database.raw('?::uuid', [userId]) },
+    );
+}
+
+export function getOwnMembership({ database }, userId, membershipId) {
+  return queryOwnMemberships(database, userId).where('memberships.id', membershipId).first();
+}
+
+/** Lists one open membership per company; an invite comes before a join request. */
+export async function listOwnMemberships({ database }, userId, pageOptions) {
+  const memberships = queryOwnMemberships(database, userId)
+    .whereIn('status', OPEN_STATUSES)
+    .distinctOn('companyId')
+    .orderBy(['companyId', 'status', 'invitedAt'])
+    .select('companies.name as companyName');
+
+  const page = await fetchPage(database.from(memberships.as('own')), pageOptions, {
+    sortColumn: 'companyName',
+    idColumn: 'id',
+    sortField: 'companyName',
+    direction: 'asc',
+  });
+  return { ...page, items: page.items.map((item) => omit(item, 'companyName')) };
+}
+
+/** Saves the worker's choices on a membership, and `phone` on their profile. */
+export async function saveChoices({ database }, userId, membershipId, { phone, ...choices }) {
+  const changes = omitBy(choices, isUndefined);
+  if (!isEmpty(changes)) await database('memberships').where({ id: membershipId }).update(changes);
+  if (phone) await database('users').where({ id: userId }).update({ phone });
+}
+
+export function acceptInvite(context, userId, membershipId, choices) {
+  return runTransaction(context, async (transactionContext) => {
+    const membership = await lockOwnMembership(transactionContext, membershipId, userId);
+    if (membership.status !== 'active') {
+      requireStatus(membership, 'invited');
+      await activateMembership(transactionContext, membership, userId);
+      await saveChoices(transactionContext, userId, membershipId, choices);
+      await notifyAdmins(transactionContext, membership, 'rosterInviteAccepted');
+    }
+    return getOwnMembership(transactionContext, userId, membershipId);
+  });
+}
+
+export function declineInvite(context, userId, membershipId) {
+  return runTransaction(context, async (transactionContext) => {
+    const { database } = transactionContext;
+    const membership = await lockOwnMembership(transactionContext, membershipId, userId);
+    if (membership.status !== 'declined') {
+      requireStatus(membership, 'invited');
+      await database('memberships')
+        .where({ companyId: membership.companyId, status: 'invited' })
+        .where(matchOwnMemberships(database, userId))
+        .update({ status: 'declined', mailPending: false });
+      await notifyAdmins(transactionContext, membership, 'rosterInviteDeclined');
+    }
+    return getOwnMembership(transactionContext, userId, membershipId);
+  });
+}
+
+export function updateOwnMembership(context, userId, membershipId, choices) {
+  return runTransaction(context, async (transactionContext) => {
+    requireStatus(await lockOwnMembership(transactionContext, membershipId, userId), 'active');
+    await saveChoices(transactionContext, userId, membershipId, choices);
+    return getOwnMembership(transactionContext, userId, membershipId);
+  });
+}

@@ -1,0 +1,44 @@
+import { selectPhoneForCompany } from '../users/privacy.js';
+import { selectUserSummary } from '../users/summary.js';
+
+// A company sees the address of an active member, and any address that it typed.
+export const EMAIL_SQL = `(case when memberships.status = 'active' then users.email
+  else memberships.invited_email end)::text`;
+
+const NAME_SQL = `coalesce(nullif(users.display_name, ''), memberships.invited_name, ${EMAIL_SQL}, '')`;
+
+export function selectWhenActive(database, column) {
+  return database.raw(`case when memberships.status = 'active' then ?? end`, [column]);
+}
+
+/** Builds a query for the memberships of `companyId`, limited to what that company may see. */
+export function queryRosterMembers(database, companyId) {
+  return database('memberships')
+    .leftJoin('users', 'users.id', 'memberships.userId')
+    .where('memberships.companyId', companyId)
+    .select(
+      'memberships.id',
+      'memberships.companyId',
+      'memberships.userId',
+      'memberships.status',
+      'memberships.positionsOfInterest',
+      'memberships.invitedAt',
+      selectUserSummary(database),
+      selectPhoneForCompany(database, companyId),
+      {
+        name: database.raw(NAME_SQL),
+        email: database.raw(EMAIL_SQL),
+        alertsEnabled: selectWhenActive(database, 'users.alertsEnabled'),
+        lastOpenedAt: selectWhenActive(database, 'users.lastOpenedAt'),
+      },
+    );
+}
+
+/** The member's name without case or accents, for sorting and searching. */
+export function buildFoldedName(database) {
+  return database.raw(`fold_text(${NAME_SQL})`);
+}
+
+export function getRosterRow({ database }, { id, companyId }) {
+  return queryRosterMembers(database, companyId).where('memberships.id', id).first();
+}

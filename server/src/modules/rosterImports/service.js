@@ -1,0 +1,77 @@
+import { countBy } from 'lodash-es';
+import { runTransaction } from '../../database/runTransaction.js';
+import { ApiError } from '../../http/ApiError.js';
+import { consumeRateLimit } from '../../http/rateLimits.js';
+import { emailSchema } from '../../http/schemas.js';
+import { lockRoster } from '../memberships/access.js';
+import { createInvites, findMembershipsByEmail, INVITE_LIMIT } from '../memberships/invites.js';
+
+const MAX_NAME_LENGTH = 80;
+const MAX_CELL_LENGTH = 300;
+
+/** Removes invisible characters and repeated spaces, which cells pick up when they are pasted. */
+function cleanCell(cell, maxLength) {
+  const text = cell
+    .normalize()
+    .replace(/\p{Cf}/gu, '')
+    .replace(/\s+/g, ' ');
+  return text.trim().slice(0, maxLength).toWellFormed();
+}
+
+function validateEntry(entry) {
+  const row = {
+    rowNumber: entry.rowNumber,
+    email: cleanCell(entry.email, MAX_CELL_LENGTH),
+    name: cleanCell(entry.name, MAX_NAME_LENGTH),
+  };
+  if (row.email === '') return { ...row, status: 'invalid', reason: 'missing_email' };
+
+  const result = emailSchema.safeParse(row.email.replace(/^mailto:/i, ''));
+  if (!result.success) return { ...row, status: 'invalid', reason: 'invalid_email' };
+  return { ...row, email: result.data, status: 'new' };
+}
+
+async function classifyEntries(context, companyId, entries) {
+  const rows = entries.map(validateEntry);
+  const emails = rows.filter(({ status }) => status === 'new').map(({ email }) => email);
+  const membershipByEmail = await findMembershipsByEmail(context, companyId, emails);
+
+  const firstRowNumberByEmail = new Map();
+  return rows.map((row) => {
+    if (row.status === 'invalid') return row;
+
+    const firstRowNumber = firstRowNumberByEmail.get(row.email);
+    if (firstRowNumber) return { ...row, status: 'duplicate', firstRowNumber };
+    firstRowNumberByEmail.set(row.email, row.rowNumber);
+
+    const membership = membershipByEmail.get(row.email);
+    return membership ? { ...row, status: 'existing', membershipStatus: membership.status } : row;
+  });
+}
+
+/** Classifies `entries` without changing anything. */
+export async function previewImport(context, companyId, entries) {
+  if (entries.length === 0) throw new ApiError(400, 'import_empty', 'input has no rows');
+
+  const rows = await classifyEntries(context, companyId, entries);
+  const counts = { new: 0, existing: 0, duplicate: 0, invalid: 0, ...countBy(rows, 'status') };
+  return { rows, counts, invitedCount: 0 };
+}
+
+/** Invites the new rows. People who declined or were removed are not invited again. */
+export async function confirmImport(context, adminId, companyId, entries) {
+  const preview = await previewImport(context, companyId, entries);
+  if (preview.counts.new === 0) return preview;
+  await consumeRateLimit(context, INVITE_LIMIT, adminId, preview.counts.new);
+
+  return runTransaction(context, async (transactionContext) => {
+    await lockRoster(transactionContext, companyId);
+    // The rows are classified again because the roster can change before the lock is held.
+    const result = await previewImport(transactionContext, companyId, entries);
+    const invitees = result.rows
+      .filter(({ status }) => status === 'new')
+      .map(({ email, name }) => ({ invitedEmail: email, invitedName: name || null }));
+    await createInvites(transactionContext, companyId, invitees);
+    return { ...result, invitedCount: invitees.length };
+  });
+}
