@@ -7,21 +7,30 @@ export async function up(knex) {
       position_code text,
       phone text,
       emergency_contact jsonb,
-      created_at timestamptz not null
+      client_request_id text,
+      created_at timestamptz not null,
+      unique (opportunity_id, client_request_id)
     );
-    create index on manifest_guests (opportunity_id);
+
+    create table incident_contacts (
+      opportunity_id uuid primary key references opportunities on delete cascade,
+      name text not null,
+      phone text not null
+    );
 
     create table crew_messages (
       id uuid primary key default gen_random_uuid(),
       opportunity_id uuid not null references opportunities on delete cascade,
       author_id uuid not null references users on delete cascade,
       text text not null,
-      created_at timestamptz not null
+      client_request_id text,
+      created_at timestamptz not null,
+      unique (opportunity_id, client_request_id)
     );
-    create index on crew_messages (opportunity_id, created_at);
+    create index on crew_messages (author_id);
   `);
 }
 
 export async function down(knex) {
-  await knex.raw('drop table crew_messages, manifest_guests cascade');
+  await knex.raw('drop table crew_messages, incident_contacts, manifest_guests cascade');
 }

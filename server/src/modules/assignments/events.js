@@ -1,1 +1,26 @@
-export const assignmentEvents = {};
+export const assignmentEvents = {
+  crewMessage: {
+    type: 'assignment',
+    targetType: 'assignment',
+    en: { title: 'Crew message: {{title}}', body: '{{text}}' },
+    es: { title: 'Mensaje a la cuadrilla: {{title}}', body: '{{text}}' },
+  },
+  assignmentExtended: {
+    type: 'assignment',
+    targetType: 'assignment',
+    en: { title: 'Extended: {{title}}', body: 'Your assignment now ends on {{endDate}}.' },
+    es: { title: 'Se extendió: {{title}}', body: 'Tu asignación ahora termina el {{endDate}}.' },
+  },
+  assignmentNotExtended: {
+    type: 'assignment',
+    targetType: 'assignment',
+    en: {
+      title: 'The crew stays longer on {{title}}',
+      body: 'You still leave on {{endDate}}, because of another assignment or a certification.',
+    },
+    es: {
+      title: 'La cuadrilla se queda más tiempo en {{title}}',
+      body: 'Tú sigues saliendo el {{endDate}}, por otra asignación o por una certificación.',
+    },
+  },
+};
