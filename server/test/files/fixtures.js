@@ -1,4 +1,5 @@
 import { readFileSync } from 'node:fs';
+import { readdir } from 'node:fs/promises';
 import sharp from 'sharp';
 
 export function readSample(fileName) {
@@ -35,4 +36,20 @@ export async function uploadTestFile(user, purpose) {
   const content = await CONTENT_FACTORIES[purpose]();
   const { body } = await uploadFile(user, purpose, content).expect(201);
   return body.fileKey;
+}
+
+export function downloadFile(user, fileKey, query = {}) {
+  return user.api.get(`/files/${fileKey}`).query(query);
+}
+
+/** Returns the names of the files below `directory`. */
+export async function listFileNames(directory) {
+  const entries = await readdir(directory, { recursive: true, withFileTypes: true });
+  return entries.filter((entry) => entry.isFile()).map((entry) => entry.name);
+}
+
+/** Returns the names of the stored objects that belong to `fileKey`. */
+export async function listStoredObjects(server, fileKey) {
+  const objectNames = await listFileNames(server.context.config.fileStorageDirectory);
+  return objectNames.filter((objectName) => objectName.startsWith(fileKey));
 }

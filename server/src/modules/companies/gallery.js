@@ -13,7 +13,7 @@ export function addCompanyMedia(outerContext, userId, companyId, fileKey) {
     await getCompanyRow(context, companyId, { lock: true });
     await requireCompanyAdmin(context, companyId, userId);
 
-    const galleryKeys = await context.database('media').where({ companyId }).pluck('fileKey');
+    const galleryKeys = await context.database('media').where({ companyId }).pluck('file_key');
     if (galleryKeys.includes(fileKey)) return getCompany(context, userId, companyId);
     if (galleryKeys.length >= MAX_GALLERY_ITEM_COUNT) {
       throw new ApiError(

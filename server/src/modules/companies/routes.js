@@ -1,5 +1,6 @@
 import { createPageSchema, idParamsSchema } from '../../http/schemas.js';
 import { addAdmin, listAdmins, removeAdmin, transferOwnership } from './admins.js';
+import { deleteCompany } from './deleteCompany.js';
 import { addCompanyMedia, removeCompanyMedia } from './gallery.js';
 import {
   addAdminSchema,
@@ -44,6 +45,14 @@ export const companyRoutes = [
     body: updateCompanySchema,
     response: companySchema,
     handle: (context, { user, params, body }) => updateCompany(context, user.id, params.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/companies/:id',
+    operationId: 'deleteCompany',
+    summary: 'Delete a company with its roster, opportunities, posts and files',
+    params: idParamsSchema,
+    handle: (context, { user, params }) => deleteCompany(context, user.id, params.id),
   },
   {
     method: 'post',

@@ -1,4 +1,5 @@
 import { createForbiddenError, createNotFoundError } from '../../http/ApiError.js';
+import { canViewPost } from '../posts/access.js';
 import { canViewPrivateRecords } from '../users/privacy.js';
 
 export async function getFileRow({ database }, fileKey) {
@@ -21,10 +22,6 @@ function findHolder({ database }, fileKey) {
       { fileKey },
     ),
   );
-}
-
-async function canViewPost({ database }, viewerId, postId) {
-  return Boolean(await database('posts').where({ id: postId, hidden: false }).first('id'));
 }
 
 async function canReadFile(context, viewerId, file) {
