@@ -1,3 +1,4 @@
+import { deleteAccount } from './deleteAccount.js';
 import { accountSchema, updateAccountSchema } from './schemas.js';
 import { getAccount, updateAccount } from './service.js';
 
@@ -18,5 +19,12 @@ export const accountRoutes = [
     body: updateAccountSchema,
     response: accountSchema,
     handle: (context, { user, body }) => updateAccount(context, user.id, body),
+  },
+  {
+    method: 'delete',
+    path: '/me',
+    operationId: 'deleteAccount',
+    summary: "Delete the account and its records; 409 for a company's sole owner",
+    handle: (context, { user }) => deleteAccount(context, user.id),
   },
 ];

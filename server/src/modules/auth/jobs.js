@@ -9,5 +9,5 @@ async function deleteExpiredCredentials({ database, clock }) {
 
 export const authJobs = {
   deleteExpiredCredentials: { schedule: '17 * * * *', run: deleteExpiredCredentials },
-  mailResetCode: { run: mailResetCode },
+  mailResetCode: { workerPool: 'mail', run: mailResetCode },
 };

@@ -3,7 +3,7 @@ import { runTransaction } from '../../database/runTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { consumeRateLimit, resetRateLimit } from '../../http/rateLimits.js';
 import { getAccount } from '../accounts/service.js';
-import { claimEmailInvites } from '../memberships/claimEmailInvites.js';
+import { notifyWaitingInvites } from '../memberships/notify.js';
 import { createSession } from './sessions.js';
 
 const FAILED_SIGN_IN_LIMIT = { name: 'failedSignIns', points: 10, durationSeconds: 15 * 60 };
@@ -29,7 +29,7 @@ export async function signUp(context, { email, password, language }, ipAddress) 
         fields: { email: 'already has an account' },
       });
     }
-    await claimEmailInvites(transactionContext, user);
+    await notifyWaitingInvites(transactionContext, user);
     return startSession(transactionContext, user.id);
   });
 }
