@@ -1,8 +1,9 @@
 import { fetchPage } from '../../database/fetchPage.js';
+import { serializeOpportunity } from '../opportunities/serializeOpportunity.js';
 import { selectPhoneForCompany } from '../users/privacy.js';
 import { selectUserSummary } from '../users/summary.js';
 import { countOpenings } from './filling.js';
-import { selectOffers, serializeOffer, serializeOfferTerms } from './offerDetails.js';
+import { selectOffers, serializeOffer } from './offerDetails.js';
 
 function selectMemberOffers(database, opportunity) {
   return selectOffers(database)
@@ -34,7 +35,7 @@ export async function fetchMemberOfferPage(context, opportunity, page) {
     direction: 'asc',
   });
   return {
-    opportunity: serializeOfferTerms(opportunity),
+    opportunity: serializeOpportunity(opportunity, { includeReportDetails: true }),
     openings: await countOpenings(context, opportunity),
     items: items.map((row) => serializeMemberOffer(row, clock.now())),
     nextCursor,

@@ -3,10 +3,11 @@ import { fetchPage } from '../../database/fetchPage.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { requireCompanyAdmin } from '../companies/access.js';
 import { selectCompanySummary } from '../companies/summary.js';
+import { serializeOpportunity } from '../opportunities/serializeOpportunity.js';
 import { selectUserSummary } from '../users/summary.js';
 import { listOfferPositions } from './filling.js';
 import { buildOverlapCondition, getOfferStatus } from './offerState.js';
-import { offerColumnFields, offerTermsSchema } from './schemas.js';
+import { offerColumnFields } from './schemas.js';
 
 const ACCEPTED_COUNT_COLUMN = `(
   select count(*) from offers accepted
@@ -38,12 +39,6 @@ export function serializeOffer(row, now) {
   return { ...columns, status: getOfferStatus(row, now), recorder: row.recorder };
 }
 
-export function serializeOfferTerms(opportunity) {
-  const { lat, lng, locationLabel } = opportunity;
-  const columns = pick(opportunity, Object.keys(offerTermsSchema.shape));
-  return { ...columns, location: { lat, lng, label: locationLabel } };
-}
-
 function selectOfferDetails({ database, clock }) {
   return selectOffers(database).select(
     database.raw(ACCEPTED_COUNT_COLUMN),
@@ -73,7 +68,7 @@ async function buildOfferDetails({ database, clock }, rows) {
       return {
         ...serializeOffer(row, clock.now()),
         company: opportunity.company,
-        opportunity: serializeOfferTerms(opportunity),
+        opportunity: serializeOpportunity(opportunity, { includeReportDetails: true }),
         pay: position?.pay ?? opportunity.pay,
         neededCount,
         openCount: Math.max(neededCount - row.acceptedCount, 0),

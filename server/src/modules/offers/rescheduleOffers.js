@@ -72,7 +72,7 @@ export async function rescheduleOffers(context, previous, updated) {
   const userIds = await context
     .database('offers')
     .where({ opportunityId: updated.id })
-    .pluck('userId');
+    .pluck('user_id');
   const lockedOffers = await lockOffers(context, { opportunityIds: [updated.id], userIds });
   const now = context.clock.now();
   const offers = lockedOffers

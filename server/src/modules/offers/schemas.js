@@ -6,12 +6,12 @@ import {
   createTextSchema,
   dateSchema,
   idSchema,
-  locationSchema,
   MAX_PAGE_SIZE,
   timestampSchema,
 } from '../../http/schemas.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
 import { companySummarySchema } from '../companies/summary.js';
+import { opportunitySchema } from '../opportunities/schemas.js';
 import { paySchema } from '../opportunities/termSchemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
@@ -53,35 +53,12 @@ export const offerColumnFields = {
   releasedAt: timestampSchema.nullable(),
 };
 
-export const offerTermsSchema = z
-  .strictObject({
-    id: idSchema,
-    companyId: idSchema,
-    title: z.string(),
-    description: z.string(),
-    status: z.enum(['draft', 'open', 'filled', 'closed']),
-    location: locationSchema,
-    timeZone: z.string(),
-    startsAt: timestampSchema,
-    endsAt: timestampSchema,
-    positionsNeeded: z.int(),
-    incidentName: z.string().nullable(),
-    incidentNumber: z.string().nullable(),
-    requestNumber: z.string().nullable(),
-    reportAt: timestampSchema.nullable(),
-    reportLocation: allowNull(locationSchema),
-    reportTimeZone: z.string().nullable(),
-    backfill: z.boolean(),
-    offerWindowMinutes: z.int(),
-  })
-  .meta({ id: 'OfferTerms' });
-
 export const offerSchema = z
   .strictObject({
     ...offerColumnFields,
     recorder: allowNull(userSummarySchema),
     company: companySummarySchema,
-    opportunity: offerTermsSchema,
+    opportunity: opportunitySchema,
     pay: allowNull(paySchema),
     neededCount: z.int(),
     openCount: z.int(),
@@ -112,7 +89,7 @@ export const openingSchema = z
 
 export const opportunityOfferPageSchema = z.strictObject({
   ...createPageSchema(memberOfferSchema).shape,
-  opportunity: offerTermsSchema,
+  opportunity: opportunitySchema,
   openings: z.array(openingSchema),
 });
 
