@@ -58,6 +58,7 @@ export async function up(knex) {
       check (ends_at >= starts_at)
     );
     create index on opportunities (starts_at, id, ends_at, lat, lng) where status = 'open';
+    create index on opportunities (region, starts_at, id) where status = 'open';
     create index on opportunities (lat, lng) where status = 'open';
     create index on opportunities using gist (unit_vector) where status = 'open';
     create index on opportunities using gin (search_text gin_trgm_ops) where status = 'open';

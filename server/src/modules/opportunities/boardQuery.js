@@ -1,12 +1,12 @@
 import { buildContainsPattern } from '../../database/buildContainsPattern.js';
-import { DISTANCE_KM_SQL, calculateBoundingBox, calculateChordLength } from './distance.js';
+import { DISTANCE_KM_SQL, calculateBoundingBox } from './distance.js';
 
 const MAX_SEARCH_WORD_COUNT = 6;
-const ORIGIN_SQL = 'build_unit_vector(:lat, :lng)';
+const WITHIN_RADIUS_SQL = `${DISTANCE_KM_SQL} <= :radiusKm`;
 
 const SORT_VALUE_SQL = {
   soonest: 'starts_at',
-  nearest: `unit_vector <-> ${ORIGIN_SQL}`,
+  nearest: 'unit_vector <-> build_unit_vector(:lat, :lng)',
 };
 
 // Each filter is { sql, bindings }. User input reaches the statement only through `bindings`.
@@ -23,15 +23,8 @@ function buildSearchFilters(search = '') {
   });
 }
 
-/** Narrows the rows to a box that the index of `sort` can test, before the exact distance. */
-function buildBoxFilter({ lat, lng, radiusKm, sort }) {
-  if (sort === 'nearest') {
-    return {
-      sql: `unit_vector <@ cube_enlarge(${ORIGIN_SQL}, :chordLength, 3)`,
-      bindings: { chordLength: calculateChordLength(radiusKm) },
-    };
-  }
-  const box = calculateBoundingBox({ lat, lng, radiusKm });
+function buildBoxFilter(query) {
+  const box = calculateBoundingBox(query);
   const lngOperator = box.minLng > box.maxLng ? 'or' : 'and';
   return {
     sql: `lat between :minLat and :maxLat and (lng >= :minLng ${lngOperator} lng <= :maxLng)`,
@@ -40,15 +33,15 @@ function buildBoxFilter({ lat, lng, radiusKm, sort }) {
 }
 
 function buildFilters(query, now) {
-  const { kind, region, companyId, search, lat, lng, radiusKm, sort, cursor } = query;
-  const hasOrigin = lat !== undefined;
+  const { kind, region, companyId, search, lat, sort, cursor } = query;
+  const filtersByBox = lat !== undefined && sort === 'soonest';
   return [
     { sql: "status = 'open' and ends_at >= :now", bindings: { now } },
     kind && { sql: 'kind = :kind', bindings: { kind } },
     region && { sql: 'region = :region', bindings: { region } },
     companyId && { sql: 'company_id = :companyId', bindings: { companyId } },
-    hasOrigin && buildBoxFilter(query),
-    hasOrigin && { sql: `${DISTANCE_KM_SQL} <= :radiusKm`, bindings: { lat, lng, radiusKm } },
+    filtersByBox && buildBoxFilter(query),
+    filtersByBox && { sql: WITHIN_RADIUS_SQL },
     cursor && {
       sql: `(${SORT_VALUE_SQL[sort]}, id) > (:cursorValue, :cursorId)`,
       bindings: { cursorValue: cursor[0], cursorId: cursor[1] },
@@ -59,18 +52,24 @@ function buildFilters(query, now) {
 
 /** Builds the subquery for one page, plus one row, of the board, with each row's `sort_value`. */
 export function buildBoardQuery(query, now) {
+  const { sort, limit, lat, lng, radiusKm } = query;
   const filters = buildFilters(query, now);
-  // The GiST index sorts by distance alone, so `with ties` supplies the rows that id then orders.
-  const orderSql = query.sort === 'nearest' ? 'sort_value' : 'sort_value, id';
+  const matchesSql = `
+    select *, ${SORT_VALUE_SQL[sort]} as sort_value from opportunities
+    where ${filters.map((filter) => filter.sql).join(' and ')}`;
+
+  const soonestSql = `${matchesSql} order by sort_value, id limit :rowCount`;
+  // The GiST index sorts by distance alone, so `with ties` keeps the rows that id then orders.
+  // The radius applies afterwards: inside, it would scan the whole index for a short page.
+  const nearestSql = `
+    select * from (${matchesSql} order by sort_value fetch first :rowCount rows with ties) nearest
+    where ${WITHIN_RADIUS_SQL}`;
+
   return {
-    sql: `
-      select *, ${SORT_VALUE_SQL[query.sort]} as sort_value
-      from opportunities
-      where ${filters.map((filter) => filter.sql).join(' and ')}
-      order by ${orderSql}
-      fetch first :rowCount rows with ties`,
+    sql: sort === 'nearest' ? nearestSql : soonestSql,
     bindings: Object.assign(
-      { rowCount: query.limit + 1 },
+      { rowCount: limit + 1 },
+      lat !== undefined && { lat, lng, radiusKm },
       ...filters.map((filter) => filter.bindings),
     ),
   };

@@ -33,8 +33,3 @@ export function calculateBoundingBox({ lat, lng, radiusKm }) {
 function wrapLongitude(lng) {
   return ((lng + 540) % 360) - 180;
 }
-
-/** Returns the straight-line length, on the unit sphere, of a great-circle distance. */
-export function calculateChordLength(distanceKm) {
-  return 2 * Math.sin(distanceKm / EARTH_RADIUS_KM / 2);
-}
