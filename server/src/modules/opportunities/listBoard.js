@@ -6,13 +6,13 @@ import { DISTANCE_KM_SQL } from './distance.js';
 import { buildCertificationsSql, checkQualification } from './qualification.js';
 import { SUMMARY_COLUMNS_SQL, serializeOpportunitySummary } from './serializeOpportunity.js';
 
-function serializeBoardItem(row) {
+function serializeBoardItem(row, certifications) {
   return {
     ...serializeOpportunitySummary(row),
     company: row.company,
     openingCount: row.positionsNeeded - row.acceptedCount,
     distanceKm: row.distanceKm,
-    qualification: checkQualification(row.certifications, row),
+    qualification: checkQualification(certifications, row),
     application: row.application,
   };
 }
@@ -26,7 +26,8 @@ export async function listBoard({ database, clock }, viewerId, query) {
     `select ${SUMMARY_COLUMNS_SQL}, last_date, sort_value, :company ,
        ${distanceSql} as distance_km,
        ${ACCEPTED_COUNT_SQL} as accepted_count,
-       ${buildCertificationsSql(':viewerId')} as certifications,
+       case when row_number() over (order by sort_value, opportunities.id) = 1
+         then ${buildCertificationsSql(':viewerId')} end as certifications,
        (select json_build_object('type', type, 'status', status) from applications
         where opportunity_id = opportunities.id and user_id = :viewerId) as application
      from (${page.sql}) opportunities
@@ -37,5 +38,7 @@ export async function listBoard({ database, clock }, viewerId, query) {
   );
 
   const { items, nextCursor } = buildPage(rows, query.limit, 'sortValue');
-  return { items: items.map(serializeBoardItem), nextCursor };
+  // Only the first row carries the viewer's certifications, so that they are parsed once.
+  const certifications = rows[0]?.certifications;
+  return { items: items.map((row) => serializeBoardItem(row, certifications)), nextCursor };
 }
