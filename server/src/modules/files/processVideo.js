@@ -1,4 +1,5 @@
 import { rename, rm, stat } from 'node:fs/promises';
+import { noop } from 'lodash-es';
 import {
   Conversion,
   FilePathSource,
@@ -11,10 +12,17 @@ import {
 } from 'mediabunny';
 import { ApiError } from '../../http/ApiError.js';
 import { createUnreadableFileError } from './errors.js';
-import { MAX_VIDEO_SECONDS } from './limits.js';
+import { BYTES_PER_MEGABYTE, MAX_VIDEO_SECONDS } from './limits.js';
 
 // The tags in which Android, 3GPP and iOS cameras record where a video was taken.
 const POSITION_TAG_PATTERN = /^(©xyz|loci|com\.apple\.quicktime\.location\..+)$/;
+
+const SOURCE_OPTIONS = {
+  maxCacheSize: BYTES_PER_MEGABYTE,
+  // A failed prefetch would end the process; a read that needs those bytes fails by itself.
+  handleUnhandledError: noop,
+};
+const TARGET_OPTIONS = { chunkSize: BYTES_PER_MEGABYTE };
 
 async function readProperties(input) {
   const track = await input.getPrimaryVideoTrack();
@@ -47,7 +55,10 @@ async function removeTags(input, path) {
   try {
     const conversion = await Conversion.init({
       input,
-      output: new Output({ format: new Mp4OutputFormat(), target: new FilePathTarget(outputPath) }),
+      output: new Output({
+        format: new Mp4OutputFormat(),
+        target: new FilePathTarget(outputPath, TARGET_OPTIONS),
+      }),
       copy: { mode: 'forced', shiftTolerance: Infinity },
       tags: {},
       showWarnings: false,
@@ -61,7 +72,8 @@ async function removeTags(input, path) {
 }
 
 export async function processVideo(upload) {
-  const input = new Input({ source: new FilePathSource(upload.path), formats: [MP4, QTFF] });
+  const source = new FilePathSource(upload.path, SOURCE_OPTIONS);
+  const input = new Input({ source, formats: [MP4, QTFF] });
   const throwUnreadable = (error) => {
     // A file system error, such as a full temporary directory, is not the file's.
     throw error.syscall ? error : createUnreadableFileError(upload.mimeType);
