@@ -1,4 +1,5 @@
 import { describe, expect, it, vi } from 'vitest';
+import { runTransaction } from '../../src/database/runTransaction.js';
 import { MAX_ALERT_AGE_HOURS } from '../../src/modules/notifications/alerts.js';
 import { startServer } from '../../src/startServer.js';
 import { createApiClient } from '../support/apiClient.js';
@@ -34,8 +35,8 @@ async function pollAlerts(user, { cursor = user.cursor, waitSeconds = 0 } = {}) 
 /** Starts a long poll and resolves, with its pending `page`, once it has found no alert. */
 async function startLongPoll(user, context = server.context) {
   let hasRead = false;
-  const recordRead = (response, { sql, bindings }) => {
-    hasRead ||= sql.includes('pg_visible_in_snapshot') && bindings.includes(user.id);
+  const recordRead = (response, { sql }) => {
+    hasRead ||= sql.includes('pg_visible_in_snapshot');
   };
   context.database.on('query-response', recordRead);
   const page = pollAlerts(user, { waitSeconds: 25 });
@@ -170,6 +171,18 @@ describe('a waiting request', WAKE_TEST_OPTIONS, () => {
     await createNotification(server.context, instance.user);
 
     expect((await page).items).toHaveLength(1);
+  });
+
+  it('receives only its own alert when one commit wakes several', async () => {
+    const users = [await createPollingUser(), await createPollingUser()];
+    const polls = [await startLongPoll(users[0]), await startLongPoll(users[1])];
+
+    await runTransaction(server.context, async (context) => {
+      for (const user of users) await createNotification(context, user);
+    });
+
+    const pages = await Promise.all(polls.map(({ page }) => page));
+    expect(pages).toMatchObject(users.map(({ id }) => ({ items: [{ userId: id }] })));
   });
 
   it('holds no pool connection', async () => {

@@ -1,3 +1,5 @@
+import DataLoader from 'dataloader';
+import { map, memoize, times } from 'lodash-es';
 import { createValidationError } from '../../http/ApiError.js';
 import { MAX_PAGE_SIZE } from '../../http/schemas.js';
 import { buildAlerts, selectAlertRows } from './alerts.js';
@@ -13,30 +15,50 @@ async function takeSnapshot({ database }) {
   return rows[0].snapshot;
 }
 
-async function listRowsBetween(context, user, previousSnapshot, snapshot) {
+/**
+ * Returns one page per poll, with the same statements for any number of polls. A session that
+ * was revoked while its request waited gets an empty page.
+ *
+ * @param {{ sessionId: string, cursor: string }[]} polls
+ */
+async function readAlertPages(context, polls) {
+  const nextCursor = await takeSnapshot(context);
+  const rows = await selectAlertRows(context)
+    .join('sessions', 'sessions.userId', 'notifications.userId')
+    .joinRaw(
+      `join unnest(?::uuid[], ?::pg_snapshot[], ?::int[]) as polls (session_id, snapshot, poll_index)
+       on polls.session_id = sessions.id`,
+      [map(polls, 'sessionId'), map(polls, 'cursor'), times(polls.length)],
+    )
+    .whereRaw(
+      `transaction_id >= pg_snapshot_xmin(polls.snapshot)
+       and not pg_visible_in_snapshot(transaction_id, polls.snapshot)
+       and pg_visible_in_snapshot(transaction_id, ?)`,
+      [nextCursor],
+    )
+    .orderBy('notifications.createdAt')
+    .select('pollIndex');
+
+  const alerts = await buildAlerts(context, rows);
+  const alertLists = polls.map(() => []);
+  rows.forEach(({ pollIndex }, rowIndex) => alertLists[pollIndex].push(alerts[rowIndex]));
+  return alertLists.map((items) => ({ items: items.slice(-MAX_PAGE_SIZE), nextCursor }));
+}
+
+/** Batches the reads of the requests that one callout wakes together. */
+const getPageLoader = memoize(
+  (context) => new DataLoader((polls) => readAlertPages(context, polls), { cache: false }),
+);
+
+/** Reads outside a batch, so that an invalid `cursor` fails only its own request. */
+async function readFirstPage(context, poll) {
   try {
-    return await selectAlertRows(context)
-      .where('notifications.userId', user.id)
-      // The session can be revoked while its request waits.
-      .whereExists(context.database('sessions').where('sessions.id', user.sessionId))
-      .whereRaw(
-        `transaction_id >= pg_snapshot_xmin(:previousSnapshot)
-         and not pg_visible_in_snapshot(transaction_id, :previousSnapshot)
-         and pg_visible_in_snapshot(transaction_id, :snapshot)`,
-        { previousSnapshot, snapshot },
-      )
-      .orderBy('notifications.createdAt', 'desc')
-      .limit(MAX_PAGE_SIZE);
+    const [page] = await readAlertPages(context, [poll]);
+    return page;
   } catch (error) {
     if (error.code !== INVALID_TEXT_REPRESENTATION) throw error;
     throw createValidationError({ cursor: 'cursor must be a nextCursor of this route' });
   }
-}
-
-async function readAlerts(context, user, cursor) {
-  const nextCursor = await takeSnapshot(context);
-  const rows = await listRowsBetween(context, user, cursor, nextCursor);
-  return { items: await buildAlerts(context, rows.toReversed()), nextCursor };
 }
 
 /**
@@ -48,6 +70,7 @@ export async function pollAlerts(context, user, { cursor, waitSeconds }, abortSi
   if (!cursor) return { items: [], nextCursor: await takeSnapshot(context) };
 
   const { liveDelivery } = context;
+  const { sessionId } = user;
   let endWait;
   const waitEnded = new Promise((resolve) => {
     endWait = resolve;
@@ -57,11 +80,12 @@ export async function pollAlerts(context, user, { cursor, waitSeconds }, abortSi
   const timer = setTimeout(endWait, waitSeconds * 1000);
   abortSignal.addEventListener('abort', endWait);
   try {
-    const page = await readAlerts(context, user, cursor);
+    const page = await readFirstPage(context, { sessionId, cursor });
     if (page.items.length > 0 || waitSeconds === 0 || liveDelivery.isStopped()) return page;
 
     await waitEnded;
-    return abortSignal.aborted ? page : await readAlerts(context, user, page.nextCursor);
+    if (abortSignal.aborted) return page;
+    return await getPageLoader(context).load({ sessionId, cursor: page.nextCursor });
   } finally {
     unsubscribe();
     clearTimeout(timer);
