@@ -1,0 +1,13 @@
+/** Reports the browser's connection state. */
+export const fakeNetwork = {
+  subscribe(listener) {
+    const reportState = () => listener(navigator.onLine);
+    reportState();
+    window.addEventListener('online', reportState);
+    window.addEventListener('offline', reportState);
+    return () => {
+      window.removeEventListener('online', reportState);
+      window.removeEventListener('offline', reportState);
+    };
+  },
+};

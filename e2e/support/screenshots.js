@@ -1,0 +1,64 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './fixtures.js';
+
+const LONG_PERSON_NAME = 'María Guadalupe Villaseñor-Etxeberria';
+const LONG_COMPANY_NAME = 'Cascade and High Desert Wildland Services';
+
+const VARIANTS = {
+  light: { colorScheme: 'light' },
+  dark: { colorScheme: 'dark' },
+  narrow: { colorScheme: 'light', viewport: { width: 320, height: 640 } },
+};
+
+async function applyLongSpanishText({ database }) {
+  await database('users').update({ language: 'es' });
+  await database('users').whereLike('displayName', 'M%').update({ displayName: LONG_PERSON_NAME });
+  await database('companies').whereLike('name', 'Juniper%').update({ name: LONG_COMPANY_NAME });
+}
+
+/** Lists the serious and critical axe violations on the visible screen. */
+export async function listAccessibilityViolations(page) {
+  const { violations } = await new AxeBuilder({ page })
+    // These rules concern a browser's keyboard focus, which a phone does not have.
+    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
+    .analyze();
+  return violations
+    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
+    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
+}
+
+/**
+ * Defines one test per variant: light, dark, and Spanish at 320 pt with long names. `run` receives
+ * the seeded `server`, the demo `users`, `openApp(user)`, `translate(english, spanish)` and
+ * `capture(page, name)`, which writes screenshots/<variant>/<name>.png and checks accessibility.
+ */
+export function defineScreenshots(title, run) {
+  for (const [variant, contextOptions] of Object.entries(VARIANTS)) {
+    test(`${title} (${variant})`, async ({ server, openApp }) => {
+      const isSpanish = variant === 'narrow';
+      const users = await server.seed();
+      if (isSpanish) await applyLongSpanishText(server.context);
+
+      async function capture(page, name, { isLoading = false } = {}) {
+        if (!isLoading) {
+          await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(
+            0,
+          );
+        }
+        // Lets images fade in and lists finish measuring.
+        await page.waitForTimeout(500);
+        await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
+        expect.soft(await listAccessibilityViolations(page), name).toEqual([]);
+      }
+
+      await run({
+        server,
+        users,
+        capture,
+        translate: (english, spanish) => (isSpanish ? spanish : english),
+        openApp: (user, options) =>
+          openApp(user, { ...contextOptions, locale: isSpanish ? 'es-US' : 'en-US', ...options }),
+      });
+    });
+  }
+}

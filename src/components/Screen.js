@@ -1,0 +1,81 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SPACING } from '../constants/tokens';
+import { useStyles } from '../hooks/useStyles';
+import { useTheme } from '../hooks/useTheme';
+import { selectIsOffline, useConnectionStore } from '../store/connectionStore';
+import { OfflineBanner } from './OfflineBanner';
+import { StackHeader, TabHeader } from './ScreenHeader';
+
+/**
+ * The frame of every screen: header, offline banner, content, and a footer above the keyboard.
+ *
+ * @param {object} props
+ * @param {string} [props.title] Without a title there is no header.
+ * @param {boolean} [props.isTab] A large title and no back button.
+ * @param {boolean} [props.hasHero] A dark header, which the ScrollBody's `hero` continues.
+ * @param {object[]} [props.actions] The props of the header's IconButtons; false entries are skipped.
+ * @param {object} [props.query] The query whose age the offline banner shows.
+ */
+export function Screen({
+  title,
+  isTab,
+  hasHero,
+  eyebrow,
+  actions = [],
+  onBack,
+  query,
+  footer,
+  children,
+}) {
+  const { isDark } = useTheme();
+  const styles = useStyles(createStyles);
+  const insets = useSafeAreaInsets();
+  const isFocused = useIsFocused();
+  const isOffline = useConnectionStore(selectIsOffline);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+
+  const Header = isTab ? TabHeader : StackHeader;
+  const bottomInset = isTab || isKeyboardVisible ? 0 : insets.bottom;
+  const offlineBanner = isOffline ? <OfflineBanner updatedAt={query?.dataUpdatedAt} /> : null;
+
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      {isFocused ? <StatusBar style={hasHero || isDark ? 'light' : 'dark'} /> : null}
+      {title === undefined ? null : (
+        <Header
+          title={title}
+          eyebrow={eyebrow}
+          actions={actions.filter(Boolean)}
+          isDark={hasHero}
+          onBack={onBack}
+        />
+      )}
+      {hasHero ? null : offlineBanner}
+      <View style={styles.content}>{children}</View>
+      {hasHero ? offlineBanner : null}
+      {footer ? (
+        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+      ) : (
+        <View style={{ height: bottomInset }} />
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    screen: { flex: 1, backgroundColor: colors.background },
+    content: { flex: 1 },
+    footer: {
+      gap: SPACING.sm,
+      paddingHorizontal: SPACING.lg,
+      paddingTop: SPACING.md,
+      borderTopWidth: 1,
+      borderColor: colors.border,
+      backgroundColor: colors.card,
+    },
+  });

@@ -1,0 +1,1 @@
+export const rosters = { en: {}, es: {} };

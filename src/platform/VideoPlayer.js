@@ -1,0 +1,3 @@
+export function VideoPlayer() {
+  return null;
+}

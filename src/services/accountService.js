@@ -1,0 +1,13 @@
+import { apiClient } from './apiClient';
+
+/** @typedef {import('./apiTypes').components['schemas']['Account']} Account */
+
+/** @returns {Promise<Account>} */
+export function getAccount() {
+  return apiClient.get('/me');
+}
+
+/** @returns {Promise<Account>} */
+export function updateAccount(changes) {
+  return apiClient.patch('/me', changes);
+}

@@ -1,0 +1,5 @@
+import { apiClient } from './apiClient';
+
+export function getHealth() {
+  return apiClient.get('/health');
+}
