@@ -9,6 +9,14 @@ export default defineConfig([
     rules: {
       eqeqeq: 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: "CallExpression[callee.property.name='pluck'] > Literal[value=/[A-Z]\\w*$/]",
+          message:
+            'pluck() reads the row before the camelCase mapping; name the column in snake_case.',
+        },
+      ],
       'prefer-const': 'error',
     },
   },

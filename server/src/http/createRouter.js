@@ -38,7 +38,8 @@ function createHandler(context, route) {
     });
     if (route.rawResponses) return;
 
-    response.status(getSuccessStatus(route));
+    // The app revalidates by ETag itself; a system cache would keep the body after sign-out.
+    response.status(getSuccessStatus(route)).set('Cache-Control', 'no-store');
     if (route.response) response.json(result);
     else response.end();
   };
