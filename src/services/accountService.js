@@ -11,3 +11,11 @@ export function getAccount() {
 export function updateAccount(changes) {
   return apiClient.patch('/me', changes);
 }
+
+export function changePassword({ currentPassword, newPassword }) {
+  return apiClient.put('/me/password', { currentPassword, newPassword });
+}
+
+export function deleteAccount() {
+  return apiClient.delete('/me');
+}

@@ -1,1 +1,93 @@
-export const auth = { en: {}, es: {} };
+export const auth = {
+  en: {
+    tagline: 'Find fire work. Fill your crew.',
+    email: 'Email',
+    password: 'Password',
+    newPassword: 'New password',
+    passwordHint: 'At least {{count}} characters.',
+    signIn: {
+      title: 'Sign in',
+      forgotPassword: 'Forgot password?',
+      prompt: 'New here?',
+      createAccount: 'Create an account',
+    },
+    signUp: { title: 'Create your account', submit: 'Create account', prompt: 'Have an account?' },
+    reset: {
+      title: 'Reset password',
+      requestHeading: 'Forgot your password?',
+      requestMessage: "Enter your account's email and we'll send you a code to choose a new one.",
+      send: 'Send code',
+      codeHeading: 'Check your email',
+      codeMessage: 'If {{email}} has an account, we sent it a code. Use it soon: it expires.',
+      code: 'Code',
+      codeInvalid: 'Enter the {{count}} digits from the email.',
+      resend: 'Send a new code',
+      resent: 'A new code is on its way',
+      submit: 'Save and sign in',
+      saved: 'Password changed',
+    },
+    role: {
+      title: 'Welcome to Handline',
+      message: 'How will you use it? You can add the other role later.',
+      worker: "I'm a worker",
+      workerDescription: 'Find jobs and training, join rosters and answer callouts.',
+      company: 'I represent a company',
+      companyDescription:
+        'Post jobs, keep a qualified roster and call out crews. For agencies too.',
+      signedInAs: 'Signed in as {{email}}',
+    },
+    errors: {
+      invalid_credentials: "That email and password don't match.",
+      email_taken: 'That email already has an account. Sign in instead.',
+      invalid_reset_code: 'That code is wrong or has expired. Check it, or ask for a new one.',
+      mail_unavailable:
+        "Reset by email isn't available on this server. Contact whoever runs Handline for you.",
+    },
+  },
+  es: {
+    tagline: 'Encuentra trabajo. Completa tu cuadrilla.',
+    email: 'Correo',
+    password: 'Contraseña',
+    newPassword: 'Contraseña nueva',
+    passwordHint: 'Al menos {{count}} caracteres.',
+    signIn: {
+      title: 'Iniciar sesión',
+      forgotPassword: '¿Olvidaste tu contraseña?',
+      prompt: '¿Primera vez?',
+      createAccount: 'Crea una cuenta',
+    },
+    signUp: { title: 'Crea tu cuenta', submit: 'Crear cuenta', prompt: '¿Ya tienes cuenta?' },
+    reset: {
+      title: 'Restablecer contraseña',
+      requestHeading: '¿Olvidaste tu contraseña?',
+      requestMessage: 'Escribe el correo de tu cuenta y te enviaremos un código para elegir otra.',
+      send: 'Enviar código',
+      codeHeading: 'Revisa tu correo',
+      codeMessage:
+        'Si {{email}} tiene una cuenta, le enviamos un código. Úsalo pronto, porque vence.',
+      code: 'Código',
+      codeInvalid: 'Escribe los {{count}} dígitos del correo.',
+      resend: 'Enviar otro código',
+      resent: 'Va en camino un código nuevo',
+      submit: 'Guardar e iniciar sesión',
+      saved: 'Contraseña cambiada',
+    },
+    role: {
+      title: 'Te damos la bienvenida',
+      message: '¿Cómo vas a usar Handline? Podrás agregar el otro rol después.',
+      worker: 'Soy trabajador',
+      workerDescription: 'Busca trabajos y cursos, únete a plantillas y responde convocatorias.',
+      company: 'Represento a una empresa',
+      companyDescription:
+        'Publica trabajos, mantén tu plantilla al día y convoca cuadrillas. También para agencias.',
+      signedInAs: 'Sesión iniciada como {{email}}',
+    },
+    errors: {
+      invalid_credentials: 'El correo y la contraseña no coinciden.',
+      email_taken: 'Ese correo ya tiene una cuenta. Inicia sesión.',
+      invalid_reset_code: 'El código es incorrecto o ya venció. Revísalo o pide otro.',
+      mail_unavailable:
+        'Este servidor no permite restablecerla por correo. Habla con quien administra Handline.',
+    },
+  },
+};

@@ -1,0 +1,30 @@
+import { findCertification } from '../../utils/catalog';
+
+/** The catalog's categories in display order, with their icons. */
+export const CATEGORY_ICONS = {
+  annual: 'refresh-outline',
+  position: 'shield-checkmark-outline',
+  course: 'school-outline',
+  medicalAndDriving: 'medkit-outline',
+};
+
+export function getCertificationIcon(code) {
+  return CATEGORY_ICONS[findCertification(code)?.category] ?? 'ribbon-outline';
+}
+
+/** Returns the short code to show under the title, or null when the title already holds it. */
+export function formatDistinctCode({ formatCertification, formatCertificationCode }, code) {
+  const shortCode = formatCertificationCode(code);
+  return formatCertification(code).includes(shortCode) ? null : shortCode;
+}
+
+/** Orders by category, then by issue date from the newest. */
+export function sortCertifications(certifications) {
+  const categories = [...Object.keys(CATEGORY_ICONS), undefined];
+  const getCategoryIndex = ({ code }) => categories.indexOf(findCertification(code)?.category);
+  return [...certifications].sort(
+    (first, second) =>
+      getCategoryIndex(first) - getCategoryIndex(second) ||
+      second.issuedOn.localeCompare(first.issuedOn),
+  );
+}
