@@ -1,1 +1,4 @@
-export const readinessScreens = {};
+import { SCREENS } from '../../constants/screens';
+import { ReadinessScreen } from './ReadinessScreen';
+
+export const readinessScreens = { [SCREENS.READINESS]: ReadinessScreen };

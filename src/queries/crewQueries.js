@@ -1,0 +1,47 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useApiMutation } from '../hooks/useApiMutation';
+import { useApiList, useApiQuery } from '../hooks/useApiQuery';
+import { createCrew, deleteCrew, getCrew, listCrews, updateCrew } from '../services/crewService';
+import { getToday } from '../utils/dates';
+
+// `dates` is `{ firstDate, lastDate }`, or undefined for a standard assignment that starts today.
+export const crewKeys = {
+  list: (companyId, dates) => ['crews', companyId, dates ?? 'today'],
+  detail: (crewId, dates) => ['crew', crewId, dates ?? 'today'],
+};
+
+function buildDateParams(dates) {
+  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+  return { firstDate: getToday(), ...dates, timeZone };
+}
+
+export function useCrews(companyId, dates) {
+  return useApiList({
+    queryKey: crewKeys.list(companyId, dates),
+    fetchPage: (cursor) => listCrews(companyId, { ...buildDateParams(dates), cursor }),
+    meta: { isTransient: Boolean(dates) },
+  });
+}
+
+export function useCrew(crewId, dates) {
+  return useApiQuery({
+    queryKey: crewKeys.detail(crewId, dates),
+    queryFn: () => getCrew(crewId, buildDateParams(dates)),
+    enabled: Boolean(crewId),
+    meta: { isTransient: Boolean(dates) },
+  });
+}
+
+/** Updates the crew, or creates one without `crewId`. */
+export function useSaveCrew({ companyId, crewId }, options) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (crew) => (crewId ? updateCrew(crewId, crew) : createCrew(companyId, crew)),
+    updateCache: (crew) => queryClient.setQueryData(crewKeys.detail(crew.id), crew),
+    ...options,
+  });
+}
+
+export function useDeleteCrew(crewId, options) {
+  return useApiMutation({ mutationFn: () => deleteCrew(crewId), ...options });
+}
