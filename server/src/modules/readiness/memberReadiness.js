@@ -1,5 +1,5 @@
-import { addHours } from 'date-fns';
-import { groupBy } from 'lodash-es';
+import { groupBy, map } from 'lodash-es';
+import { summarizeAvailability } from '../availability/summarizeAvailability.js';
 import { findUnmetRequirements } from '../catalog/matching.js';
 import { selectUserSummary } from '../users/summary.js';
 import { addCalendarDays } from './calendarDates.js';
@@ -10,8 +10,7 @@ const REFRESHER_CODE = 'RT-130';
 const BASIC_TRAINING_CODE = 'S-130';
 const ANNUAL_CODES = [RED_CARD_CODE, REFRESHER_CODE, 'WCT-ARDUOUS'];
 const AVAILABILITY_PERIOD_DAYS = 14;
-// A member who reports within this time already counts as assigned.
-const ASSIGNMENT_LEAD_HOURS = 24;
+const COMMITTED_STATES = ['assigned', 'committed_elsewhere'];
 
 /** A subquery of the marks of the joined `users` row in the period that a callout would cover. */
 export function queryUpcomingAvailability(database, today) {
@@ -20,16 +19,7 @@ export function queryUpcomingAvailability(database, today) {
     .whereBetween('date', [today, addCalendarDays(today, AVAILABILITY_PERIOD_DAYS - 1)]);
 }
 
-function listActiveMembers({ database, clock }, companyId, today) {
-  const now = clock.now();
-  const currentOffers = database('offers')
-    .join('opportunities', 'opportunities.id', 'offers.opportunityId')
-    .where({ 'offers.userId': database.ref('users.id'), 'offers.status': 'accepted' })
-    .where('offers.endsAt', '>', now)
-    .where('offers.startsAt', '<', addHours(now, ASSIGNMENT_LEAD_HOURS));
-  const upcomingMarks = queryUpcomingAvailability(database, today);
-  const selectExists = (field, query) => database.raw('exists ? as ??', [query, field]);
-
+function listActiveMembers({ database }, companyId, today) {
   return database('memberships')
     .join('users', 'users.id', 'memberships.userId')
     .where({ 'memberships.companyId': companyId, 'memberships.status': 'active' })
@@ -37,13 +27,7 @@ function listActiveMembers({ database, clock }, companyId, today) {
       'memberships.id as membershipId',
       'memberships.userId',
       selectUserSummary(database),
-      selectExists('isCommitted', currentOffers),
-      selectExists('isAssigned', currentOffers.clone().where({ companyId })),
-      selectExists('hasMarkedAvailability', upcomingMarks),
-      selectExists(
-        'isMarkedAvailable',
-        upcomingMarks.clone().where({ date: today, state: 'available' }),
-      ),
+      database.raw('exists ? as has_marks', [queryUpcomingAvailability(database, today)]),
     );
 }
 
@@ -75,7 +59,7 @@ function findCertificationIssues(certifications, today) {
   );
 }
 
-/** Lists every active member with `issues`, `isAvailable` and `isAssigned`, in two statements. */
+/** Lists every active member with `issues`, and `availability` for today and tomorrow. */
 export async function listMemberReadiness(context, companyId, today) {
   const members = await listActiveMembers(context, companyId, today);
   const certifications = await context
@@ -85,12 +69,19 @@ export async function listMemberReadiness(context, companyId, today) {
     .whereRaw('match_keys && ?', [[...ANNUAL_CODES, BASIC_TRAINING_CODE]])
     .select('certifications.userId', 'matchKeys', 'issuedOn', 'expiresOn');
   const certificationsByUserId = groupBy(certifications, 'userId');
+  const availabilityByUserId = await summarizeAvailability(
+    context,
+    companyId,
+    map(members, 'userId'),
+    { from: today, to: addCalendarDays(today, 1) },
+  );
 
-  return members.map(({ isCommitted, isMarkedAvailable, hasMarkedAvailability, ...member }) => {
+  return members.map(({ hasMarks, ...member }) => {
+    const availability = availabilityByUserId.get(member.userId);
     const issues = findCertificationIssues(certificationsByUserId[member.userId] ?? [], today);
-    if (!hasMarkedAvailability && !isCommitted) {
+    if (!hasMarks && !COMMITTED_STATES.includes(availability)) {
       issues.push({ type: 'unmarked', certificationCode: null, expiresOn: null });
     }
-    return { ...member, issues, isAvailable: isMarkedAvailable && !isCommitted };
+    return { ...member, availability, issues };
   });
 }
