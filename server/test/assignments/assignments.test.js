@@ -37,6 +37,12 @@ describe('GET /assignments/:id', () => {
     ]);
   });
 
+  it("includes the worker's certifications", async () => {
+    const member = await createCrewMember(await createIncident(), { certifications: ['FFT2'] });
+
+    expect((await getAssignment(member)).certifications).toMatchObject([{ code: 'FFT2' }]);
+  });
+
   it('omits a crew mate who was released', async () => {
     const incident = await createRunningIncident();
     const member = await createCrewMember(incident);

@@ -25,7 +25,7 @@ const releaseCrew = ({ id, owner }) =>
   owner.api.post(`/opportunities/${id}/incident/release`, { all: true });
 
 describe('GET /companies/:id/incidents', () => {
-  it('lists only opportunities with an active crew, with their counts', async () => {
+  it('lists an opportunity with an active crew, with its counts', async () => {
     const incident = await createRunningIncident({ incidentName: 'Flat Top Fire' });
     const { company, owner } = incident;
     await createIncident({ company });
@@ -38,6 +38,15 @@ describe('GET /companies/:id/incidents', () => {
     expect(body.items).toMatchObject([
       { id: incident.id, title: 'Flat Top Fire', assignedCount: 2, checkedInCount: 1 },
     ]);
+  });
+
+  it('lists a callout that nobody has accepted yet', async () => {
+    const incident = await createIncident({ status: 'open' });
+    await createOffer(incident, await createMember(incident.company));
+
+    const { body } = await incident.owner.api.get(`/companies/${incident.companyId}/incidents`);
+
+    expect(body.items).toMatchObject([{ id: incident.id, status: 'open', assignedCount: 0 }]);
   });
 });
 

@@ -1,6 +1,7 @@
 import { min } from 'date-fns';
 import { fetchPage } from '../../database/fetchPage.js';
 import { createForbiddenError, createNotFoundError } from '../../http/ApiError.js';
+import { listCertifications } from '../certifications/listCertifications.js';
 import { selectCompanySummary } from '../companies/summary.js';
 import { getOpportunityRow } from '../opportunities/access.js';
 import { serializeOpportunity } from '../opportunities/serializeOpportunity.js';
@@ -69,6 +70,11 @@ export async function getAssignment(context, userId, offerId) {
   const assignment = {
     ...summary,
     opportunity: serializeOpportunity(opportunity, { includeReportDetails: true }),
+    certifications: await listCertifications(
+      context,
+      { userId },
+      { viewerId: userId, includeFiles: true },
+    ),
   };
   if (summary.stage === 'cancelled') {
     return { ...assignment, contact: null, crewMates: [], messages: [] };

@@ -37,7 +37,7 @@ export const incidentRoutes = [
     method: 'get',
     path: '/companies/:id/incidents',
     operationId: 'listActiveIncidents',
-    summary: 'List the opportunities whose crew is out or about to report',
+    summary: 'List the callouts that are filling and the crews that are out or about to report',
     params: idParamsSchema,
     query: timePageQuerySchema,
     response: createPageSchema(incidentSummarySchema),

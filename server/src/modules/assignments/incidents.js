@@ -23,24 +23,29 @@ function queryIncidentSummaries(context) {
       ...selectIncidentHeading(database),
       database.raw('coalesce(opportunities.report_at, opportunities.starts_at) as starts_at'),
       'opportunities.endsAt',
+      'opportunities.status',
+      'opportunities.positionsNeeded',
       'assignedCount',
       'checkedInCount',
     );
 }
 
-/** Lists the opportunities that have an active crew, the one that ends first at the top. */
+/** Lists the opportunities that have an active crew, or that are open and have sent offers. */
 export async function listActiveIncidents(context, adminId, companyId, page) {
   await requireCompanyAdmin(context, companyId, adminId);
 
   const query = queryIncidentSummaries(context)
     .where({ companyId })
     .where('opportunities.endsAt', '>', context.clock.now())
-    .where('assignedCount', '>', 0);
+    .whereRaw(
+      `(assigned_count > 0 or opportunities.status = 'open'
+        and exists (select from offers where opportunity_id = opportunities.id))`,
+    );
   return fetchPage(query, page, {
     sortColumn: 'opportunities.endsAt',
     idColumn: 'opportunities.id',
     sortField: 'endsAt',
-    direction: 'asc',
+    direction: 'desc',
   });
 }
 

@@ -12,8 +12,9 @@ import {
 } from '../../http/schemas.js';
 import { emergencyContactSchema } from '../accounts/schemas.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
+import { certificationSchema } from '../certifications/schemas.js';
 import { companySummarySchema } from '../companies/summary.js';
-import { opportunitySchema } from '../opportunities/schemas.js';
+import { opportunitySchema, statusSchema } from '../opportunities/schemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
 const offerIdsSchema = z.array(idSchema).min(1).max(200);
@@ -83,6 +84,7 @@ export const assignmentSchema = z
   .strictObject({
     ...assignmentSummarySchema.shape,
     opportunity: opportunitySchema,
+    certifications: z.array(certificationSchema).describe("The worker's own, to show at check-in"),
     contact: allowNull(contactSchema),
     crewMates: z.array(
       z.strictObject({ user: userSummarySchema, positionCode: allowNull(positionCodeSchema) }),
@@ -100,6 +102,8 @@ export const incidentSummarySchema = z
     reportTimeZone: z.string(),
     startsAt: timestampSchema.describe('The report time, or else the start of the opportunity'),
     endsAt: timestampSchema,
+    status: statusSchema,
+    positionsNeeded: z.int(),
     assignedCount: z.int(),
     checkedInCount: z.int(),
   })

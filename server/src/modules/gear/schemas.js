@@ -46,7 +46,7 @@ export const gearPageQuerySchema = createPageQuerySchema(z.string(), { defaultLi
 
 export const companyGearQuerySchema = z.object({
   ...gearPageQuerySchema.shape,
-  search: createTextSchema(0, 80).optional(),
+  search: createTextSchema(0, 100).optional(),
   filter: z.enum(['issued', 'in_stock', 'overdue', 'damaged', 'retired']).optional(),
   assignedTo: idSchema.optional(),
 });
