@@ -1,8 +1,13 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../hooks/useApiMutation';
-import { getAccount, updateAccount } from '../services/accountService';
+import {
+  changePassword,
+  deleteAccount,
+  getAccount,
+  updateAccount,
+} from '../services/accountService';
 import { usePreferenceStore } from '../store/preferenceStore';
-import { useSessionStore } from '../store/sessionStore';
+import { endSession, useSessionStore } from '../store/sessionStore';
 
 export const accountKeys = { current: ['account'] };
 
@@ -39,4 +44,12 @@ export function useUpdateAccount(options) {
     updateCache: (account) => queryClient.setQueryData(accountKeys.current, account),
     ...options,
   });
+}
+
+export function useChangePassword(options) {
+  return useApiMutation({ mutationFn: changePassword, ...options });
+}
+
+export function useDeleteAccount(options) {
+  return useApiMutation({ mutationFn: deleteAccount, onSuccess: endSession, ...options });
 }

@@ -1,4 +1,4 @@
-import { apiClient } from './apiClient';
+import { apiClient, getAuthorizationHeaders } from './apiClient';
 
 /** @typedef {import('./apiTypes').components['schemas']['Session']} Session */
 
@@ -12,8 +12,9 @@ export function signIn({ email, password }) {
   return apiClient.post('/auth/login', { email, password });
 }
 
-export function signOut() {
-  return apiClient.post('/auth/logout');
+/** Reads the token at once, so the caller can end the session without awaiting the response. */
+export function revokeToken() {
+  return apiClient.post('/auth/logout', undefined, { headers: getAuthorizationHeaders() });
 }
 
 export function requestPasswordReset(email) {

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Column, Contours, IconTile, Screen, ScrollBody, Text } from '../../../components';
+import { SPACING } from '../../../constants/tokens';
+import { useStyles } from '../../../hooks/useStyles';
+
+const BANNER_HEIGHT_RATIO = 0.36;
+
+function Banner() {
+  const { t } = useTranslation('auth');
+  const styles = useStyles(createStyles);
+  const { top } = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+
+  return (
+    <Column
+      gap="lg"
+      style={[
+        styles.banner,
+        { minHeight: height * BANNER_HEIGHT_RATIO, paddingTop: top + SPACING.xl },
+      ]}
+    >
+      <Contours x={width * 0.8} />
+      <IconTile icon="flame" tone="brand" size={60} />
+      <Column gap="xs">
+        <Text role="heading" variant="display" color="onHeader">
+          Handline
+        </Text>
+        <Text color="onHeaderSecondary">{t('tagline')}</Text>
+      </Column>
+    </Column>
+  );
+}
+
+/** The frame of the screens before the tabs: the brand banner above scrolling content. */
+export function BrandedLayout({ heading, children }) {
+  const styles = useStyles(createStyles);
+  return (
+    <Screen hasHero>
+      <ScrollBody hero={<Banner />}>
+        <Column style={styles.content}>
+          <Text role="heading" variant="heading">
+            {heading}
+          </Text>
+          {children}
+        </Column>
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    banner: { justifyContent: 'flex-end', padding: SPACING.xl, backgroundColor: colors.header },
+    content: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
+  });
