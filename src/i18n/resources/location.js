@@ -1,1 +1,68 @@
-export const location = { en: {}, es: {} };
+export const location = {
+  en: {
+    label: 'Location',
+    placeholder: 'Choose a location',
+    map: 'Map',
+    mapHint: 'Tap the map to drop a pin',
+    useCurrent: 'Use my location',
+    coordinates: 'Coordinates',
+    coordinatesHint: "Type or paste them, like 44.058, −121.315 or N 44° 03.5' W 121° 18.9'.",
+    name: 'Place name',
+    namePlaceholder: 'Bend, OR',
+    openInMaps: 'Open {{label}} in Maps',
+    distanceFrom: { device: '{{distance}} away', homeBase: '{{distance}} from home' },
+    problems: {
+      empty: 'Drop a pin, use your location or type coordinates.',
+      format: "These don't read as coordinates. Enter latitude, then longitude.",
+      range: 'Latitude goes up to 90 and longitude up to 180. Put latitude first.',
+      hemisphere: 'Choose west or east.',
+    },
+    hemisphere: {
+      title: 'Did you mean west?',
+      message: 'The longitude has no W or minus sign. In the Americas it is west.',
+      west: 'Yes, west',
+      east: 'No, east',
+    },
+    permission: {
+      title: 'Location is off for Handline',
+      message: 'Allow it in Settings. Handline uses it only while you have the app open.',
+      openSettings: 'Open Settings',
+    },
+    errors: {
+      position_unavailable: "Couldn't find your location. Check that location services are on.",
+    },
+  },
+  es: {
+    label: 'Ubicación',
+    placeholder: 'Elige una ubicación',
+    map: 'Mapa',
+    mapHint: 'Toca el mapa para marcar el lugar',
+    useCurrent: 'Usar mi ubicación',
+    coordinates: 'Coordenadas',
+    coordinatesHint: "Escríbelas o pégalas, como 44.058, −121.315 o N 44° 03.5' W 121° 18.9'.",
+    name: 'Nombre del lugar',
+    namePlaceholder: 'Bend, OR',
+    openInMaps: 'Abrir {{label}} en Mapas',
+    distanceFrom: { device: 'a {{distance}}', homeBase: 'a {{distance}} de tu base' },
+    problems: {
+      empty: 'Marca el mapa, usa tu ubicación o escribe las coordenadas.',
+      format: 'No parecen coordenadas. Escribe la latitud y luego la longitud.',
+      range: 'La latitud llega a 90 y la longitud a 180. Escribe primero la latitud.',
+      hemisphere: 'Elige oeste o este.',
+    },
+    hemisphere: {
+      title: '¿Quisiste decir oeste?',
+      message: 'La longitud no tiene W ni signo menos. En América es oeste.',
+      west: 'Sí, oeste',
+      east: 'No, este',
+    },
+    permission: {
+      title: 'Handline no tiene acceso a tu ubicación',
+      message: 'Permítelo en Ajustes. Handline solo la usa mientras tienes la app abierta.',
+      openSettings: 'Abrir Ajustes',
+    },
+    errors: {
+      position_unavailable: 'No se pudo encontrar tu ubicación. Revisa que esté activada.',
+    },
+  },
+};

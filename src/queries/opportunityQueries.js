@@ -1,0 +1,93 @@
+import { keepPreviousData, useQueryClient } from '@tanstack/react-query';
+import { useApiMutation } from '../hooks/useApiMutation';
+import { useApiList, useApiQuery } from '../hooks/useApiQuery';
+import {
+  createOpportunity,
+  deleteOpportunity,
+  getOpportunity,
+  getTimeZone,
+  listCompanyOpportunities,
+  listOpportunities,
+  updateOpportunity,
+} from '../services/opportunityService';
+
+export const opportunityKeys = {
+  lists: ['opportunities', 'list'],
+  board: (filters, originSource) => [
+    ...opportunityKeys.lists,
+    'board',
+    filters,
+    originSource ?? 'none',
+  ],
+  company: (companyId, status) => [...opportunityKeys.lists, 'company', companyId, status],
+  detail: (opportunityId) => ['opportunities', 'detail', opportunityId],
+  timeZone: (location) => ['timeZone', location?.lat, location?.lng],
+};
+
+/**
+ * Lists open opportunities. `filters` are query parameters of GET /opportunities. The key holds
+ * only the source of `origin` (see useOrigin), so the cached list survives a move.
+ */
+export function useOpportunityBoard(filters, origin = {}) {
+  const isSearch = Boolean(filters.search);
+  return useApiList({
+    queryKey: opportunityKeys.board(filters, origin.source),
+    fetchPage: (cursor) => listOpportunities({ ...filters, ...origin.point, cursor }),
+    enabled: !origin.isPending,
+    placeholderData: isSearch ? keepPreviousData : undefined,
+    meta: { isTransient: isSearch },
+  });
+}
+
+export function useCompanyOpportunities(companyId, status) {
+  return useApiList({
+    queryKey: opportunityKeys.company(companyId, status),
+    fetchPage: (cursor) => listCompanyOpportunities(companyId, { status, cursor }),
+  });
+}
+
+function findListItem(queryClient, opportunityId) {
+  return queryClient
+    .getQueriesData({ queryKey: opportunityKeys.lists })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === opportunityId);
+}
+
+/** While `isPlaceholderData`, `data` is a list item: it lacks the description and viewer fields. */
+export function useOpportunity(opportunityId, options) {
+  const queryClient = useQueryClient();
+  return useApiQuery({
+    queryKey: opportunityKeys.detail(opportunityId),
+    queryFn: () => getOpportunity(opportunityId),
+    placeholderData: () => findListItem(queryClient, opportunityId),
+    ...options,
+  });
+}
+
+/** A query whose `data` is the IANA zone at `location`. It is idle while `location` is null. */
+export function useTimeZone(location) {
+  return useApiQuery({
+    queryKey: opportunityKeys.timeZone(location),
+    queryFn: () => getTimeZone(location),
+    enabled: Boolean(location),
+    staleTime: Infinity,
+    // The location can be the phone's own position.
+    meta: { isTransient: true },
+  });
+}
+
+/** `mutate(input)` updates `opportunityId`, or creates an opportunity when that is undefined. */
+export function useSaveOpportunity(opportunityId, options) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (input) =>
+      opportunityId ? updateOpportunity(opportunityId, input) : createOpportunity(input),
+    updateCache: (saved) => queryClient.setQueryData(opportunityKeys.detail(saved.id), saved),
+    ...options,
+  });
+}
+
+export function useDeleteOpportunity(opportunityId, options) {
+  return useApiMutation({ mutationFn: () => deleteOpportunity(opportunityId), ...options });
+}
