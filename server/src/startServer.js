@@ -15,6 +15,10 @@ export async function startServer(context) {
   await once(httpServer, 'listening');
 
   async function stop() {
+    // A client that keeps polling on an open connection would otherwise hold the server open.
+    httpServer.prependListener('request', (_request, response) =>
+      response.setHeader('Connection', 'close'),
+    );
     const closed = once(httpServer.close(), 'close');
     await liveDelivery.stop();
     await closed;

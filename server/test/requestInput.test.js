@@ -29,3 +29,12 @@ it.each([
 
   expect(Object.keys(body.error.fields)).toEqual(['homeBase.label']);
 });
+
+it('returns 304 without a body for an unchanged poll', async () => {
+  const user = await createUser();
+  const { headers } = await user.api.get('/me/offers');
+
+  const { status, text } = await user.api.get('/me/offers').set('If-None-Match', headers.etag);
+
+  expect([status, text]).toEqual([304, '']);
+});

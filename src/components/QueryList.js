@@ -78,10 +78,18 @@ export function QueryList({
       renderItem={renderRow}
       keyExtractor={(item) => (item.section ? item.id : keyExtractor(item))}
       getItemType={getItemType}
-      ListHeaderComponent={header ? <Column style={styles.header}>{header}</Column> : null}
+      // The empty View adds one gap below the header, and none when the header renders nothing.
+      ListHeaderComponent={
+        header ? (
+          <Column>
+            {header}
+            <View />
+          </Column>
+        ) : null
+      }
       ListEmptyComponent={data ? empty : <QueryPlaceholder query={query} skeleton={layout} />}
       ListFooterComponent={
-        <Column style={styles.footer}>
+        <Column style={layout === 'rows' && rows.length > 0 && styles.footer}>
           <NextPageStatus query={query} />
           {footer}
         </Column>
@@ -99,7 +107,6 @@ export function QueryList({
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm, paddingBottom: SPACING.md },
-  header: { paddingBottom: SPACING.md },
   footer: { paddingTop: SPACING.md },
   section: { paddingTop: SPACING.sm },
   card: { paddingBottom: SPACING.md },

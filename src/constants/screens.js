@@ -29,9 +29,9 @@ export const SCREENS = {
   APPLICANTS: 'Applicants', // opportunityId
   MY_APPLICATIONS: 'MyApplications',
   OFFER_DETAIL: 'OfferDetail', // offerId
-  URGENT_FILL: 'UrgentFill', // opportunityId
+  URGENT_FILL: 'UrgentFill', // opportunityId, isSendingMore?
   NEW_CALLOUT: 'NewCallout', // companyId, crewId?
-  CREW: 'Crew', // crewId
+  CREW: 'Crew', // crewId, dates?
   CREW_EDIT: 'CrewEdit', // companyId, crewId?
   READINESS: 'Readiness', // companyId
   ASSIGNMENT: 'Assignment', // offerId

@@ -6,3 +6,12 @@ export function joinDetails(...parts) {
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
+
+/** Lowercases `text` and removes its accents, so that a search for "munoz" finds "Muñoz". */
+export function normalizeSearchText(text) {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .trim();
+}

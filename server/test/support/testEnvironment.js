@@ -50,7 +50,6 @@ export async function createTestEnvironment() {
       FILE_STORAGE_DIRECTORY: storageDirectory,
       HOST: '127.0.0.1',
       PORT: '0',
-      LOG_LEVEL: 'error',
     },
     destroy: async () => {
       await dropDatabase(databaseUrl);
@@ -60,7 +59,7 @@ export async function createTestEnvironment() {
 }
 
 export function createTestContext(variables, overrides) {
-  return createContext(readConfig({ DATABASE_POOL_SIZE: '5', ...variables }), {
+  return createContext(readConfig({ DATABASE_POOL_SIZE: '5', LOG_LEVEL: 'error', ...variables }), {
     clock: createTestClock(),
     pushSender: createStubPushSender(),
     mailSender: createStubMailSender(),

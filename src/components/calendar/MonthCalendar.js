@@ -41,11 +41,15 @@ function Day({ date, marking = {}, isDisabled, onPress }) {
     borderStyle: isDashed ? 'dashed' : 'solid',
   };
 
+  const Container = onPress ? Touchable : View;
+  const containerProps = onPress
+    ? { disabled: isDisabled, onPress: () => onPress(date) }
+    : { accessible: true, role: 'img' };
+
   return (
-    <Touchable
+    <Container
       aria-label={label ? `${formatDate(date)}, ${label}` : formatDate(date)}
-      disabled={isDisabled}
-      onPress={() => onPress(date)}
+      {...containerProps}
       style={[styles.day, frameStyle]}
     >
       <Text
@@ -59,12 +63,13 @@ function Day({ date, marking = {}, isDisabled, onPress }) {
       {date === getToday() ? (
         <View style={[styles.todayDot, { backgroundColor: colors[color] }]} />
       ) : null}
-    </Touchable>
+    </Container>
   );
 }
 
 /**
- * A month grid. `month` is 'YYYY-MM'. `getMarking(date)` returns nothing, or
+ * A month grid, read-only without `onDayPress`.
+ * `month` is 'YYYY-MM'. `getMarking(date)` returns nothing, or
  * `{ label, fill, color, border, isDashed, isStruck }` with keys of the theme's colors.
  */
 export function MonthCalendar({ month, onMonthChange, getMarking, minimumDate, onDayPress }) {
