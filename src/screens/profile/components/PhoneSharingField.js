@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Column, RowGroup, SwitchRow, TextField } from '../../../components';
+import { Column, TextField } from '../../../components';
 import { useAccount } from '../../../queries/accountQueries';
 import { PHONE_INPUT_PROPS } from '../phoneInput';
+import { SwitchField } from './SwitchField';
 
 /**
  * The switch that shares the phone number with a company, and a number field while the account has
@@ -13,17 +14,16 @@ export function PhoneSharingField({ companyName, value, onChange, error }) {
 
   return (
     <Column>
-      <RowGroup>
-        <SwitchRow
-          title={t('phone.share')}
-          subtitle={t(phone ? 'phone.shareNumber' : 'phone.shareDescription', {
-            companyName,
-            phone,
-          })}
-          value={value.sharePhone}
-          onChange={(sharePhone) => onChange({ ...value, sharePhone })}
-        />
-      </RowGroup>
+      <SwitchField
+        title={t('phone.share')}
+        subtitle={t(phone ? 'phone.shareNumber' : 'phone.shareDescription', {
+          companyName,
+          phone,
+        })}
+        value={value.sharePhone}
+        onChange={(sharePhone) => onChange({ ...value, sharePhone })}
+      />
+
       {value.sharePhone && !phone ? (
         <TextField
           {...PHONE_INPUT_PROPS}
