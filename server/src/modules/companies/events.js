@@ -8,7 +8,7 @@ export const companyEvents = {
     },
     es: {
       title: 'Ahora administras {{companyName}}',
-      body: 'Cambia a esta empresa en Yo para gestionar su personal y sus llamados.',
+      body: 'Cambia a esta empresa en Yo para gestionar su plantilla y sus convocatorias.',
     },
   },
   adminRemoved: {
@@ -44,7 +44,7 @@ export const companyEvents = {
     },
     es: {
       title: '{{companyName}} dejó Handline',
-      body: 'Su lista de personal, sus oportunidades y sus asignaciones terminaron.',
+      body: 'Su plantilla, sus oportunidades y sus asignaciones terminaron.',
     },
   },
 };

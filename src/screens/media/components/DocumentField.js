@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Field, IconButton, IconTile, ListRow } from '../../../components';
 import { MAX_UPLOAD_MEGABYTES } from '../../../constants/uploadLimits';
 import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../utils/text';
 import { useFileActions } from '../hooks/useFileActions';
 import { useUploads } from '../hooks/useUploads';
 import { AddButton } from './AddButton';
@@ -13,14 +14,16 @@ function AttachedDocument({ file, onRemove }) {
   const { t } = useTranslation('media');
   const { formatFileSize } = useFormat();
   const { openFile } = useFileActions();
-  const sizeText = file.sizeBytes ? ` · ${formatFileSize(file.sizeBytes)}` : '';
 
   return (
     <Card isPadded={false}>
       <ListRow
         leading={<IconTile icon="document-attach-outline" tone="success" />}
         title={file.fileName}
-        subtitle={t('document.attached') + sizeText}
+        subtitle={joinDetails(
+          t('document.attached'),
+          file.sizeBytes && formatFileSize(file.sizeBytes),
+        )}
         onPress={() => openFile(file)}
         action={
           <IconButton

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Field } from '../../../components';
 import { showToast } from '../../../store/toastStore';
@@ -24,8 +24,10 @@ export function MediaField({
 }) {
   const { t } = useTranslation('media');
   const [isChoosing, setIsChoosing] = useState(false);
+  // Two uploads can finish between renders.
+  const latestValueRef = useRef(value);
   const { uploads, addAssets } = useUploads({
-    onUploaded: (file) => onChange([...value, file]),
+    onUploaded: appendFile,
     onBusyChange,
   });
 
@@ -37,6 +39,15 @@ export function MediaField({
   const remainingCount = chosenItems.some(isVideo) ? 0 : maxPhotoCount - chosenItems.length;
   const label = t(isEmpty ? 'attachments.add' : 'attachments.addMore');
   const limitsText = t('attachments.limits', { maxPhotoCount });
+
+  useEffect(() => {
+    latestValueRef.current = value;
+  }, [value]);
+
+  function appendFile(file) {
+    latestValueRef.current = [...latestValueRef.current, file];
+    onChange(latestValueRef.current);
+  }
 
   function addSelection(assets) {
     const [firstAsset] = assets;
