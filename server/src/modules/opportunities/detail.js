@@ -9,6 +9,7 @@ import { ACCEPTED_COUNT_SQL } from './acceptedCount.js';
 import {
   buildCertificationsSql,
   checkQualification,
+  listRequirementNames,
   qualificationSchema,
 } from './qualification.js';
 import { opportunitySchema } from './schemas.js';
@@ -19,6 +20,8 @@ export const opportunityDetailSchema = z
     ...opportunitySchema.shape,
     company: companySummarySchema,
     openingCount: z.int(),
+    // `requiredCerts` under the names that `qualification` uses: 'S130/190' is S-130 and S-190.
+    requirementNames: z.array(z.string()),
     isAdmin: z.boolean(),
     // Null unless the viewer is an admin of the company.
     pendingApplicationCount: z.int().nullable(),
@@ -63,6 +66,7 @@ export async function getOpportunityDetail(context, viewerId, opportunityId) {
     ...serializeOpportunity(row, { includeReportDetails: isAdmin || row.offerId !== null }),
     company: row.company,
     openingCount: row.positionsNeeded - row.acceptedCount,
+    requirementNames: listRequirementNames(row),
     isAdmin,
     pendingApplicationCount: isAdmin ? row.pendingApplicationCount : null,
     qualification: checkQualification(row.certifications, row),

@@ -31,3 +31,7 @@ export function checkQualification(certifications, { requiredCerts, positions, l
   const holdsPosition = positions.length === 0 || missingPositions.length < positions.length;
   return { qualifies: missingCerts.length === 0 && holdsPosition, missingCerts, missingPositions };
 }
+
+export function listRequirementNames({ requiredCerts, lastDate }) {
+  return findUnmetRequirements([], requiredCerts, lastDate).map(({ name }) => name);
+}
