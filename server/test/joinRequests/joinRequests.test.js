@@ -89,6 +89,15 @@ describe('POST /join-requests', () => {
     expect(await listNotificationEvents(company.owner)).toEqual(['joinRequested']);
   });
 
+  it('gives the account the worker role', async () => {
+    const { code } = await arrangeJoinCode();
+    const user = await createUser({ isWorker: false });
+
+    await requestJoin(user, code);
+
+    expect((await user.api.get('/me')).body.isWorker).toBe(true);
+  });
+
   it('accepts an invite that was waiting for the address', async () => {
     const { company, code, worker } = await arrangeJoinCode();
     await company.owner.api.post(`/companies/${company.id}/invites`, { email: worker.email });

@@ -171,7 +171,7 @@ describe('the invite mail', () => {
 
     await runJob('sendInviteMails', { companyId: company.id });
 
-    expect(listMailTo(worker.email)[0].subject).toBe('Juniper Ridge Fire te invitó a su lista');
+    expect(listMailTo(worker.email)[0].subject).toBe('Juniper Ridge Fire te invitó a su plantilla');
   });
 
   it('is not sent to a user who muted invites', async () => {

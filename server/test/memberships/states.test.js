@@ -37,10 +37,10 @@ describe('POST /memberships/:id/accept', () => {
     expect((await worker.api.get('/me')).body.isWorker).toBe(true);
   });
 
-  it('shares the given phone number with the company', async () => {
-    const { company, worker, path } = await arrangeMembership('invited');
+  it('shares the phone number with the company when asked', async () => {
+    const { company, worker, path } = await arrangeMembership('invited', { phone: '541-555-0142' });
 
-    await worker.api.post(`${path}/accept`, { sharePhone: true, phone: '541-555-0142' });
+    await worker.api.post(`${path}/accept`, { sharePhone: true });
 
     expect((await company.owner.api.get(path)).body.phone).toBe('541-555-0142');
   });

@@ -2,7 +2,8 @@ export function importFile(company, content, query = {}) {
   return company.owner.api
     .post(`/companies/${company.id}/roster-imports`)
     .query(query)
-    .attach('file', Buffer.from(content), 'roster.csv');
+    .type('text/csv')
+    .send(Buffer.from(content));
 }
 
 export function importText(company, text) {

@@ -33,6 +33,7 @@ async function insertJoinRequest(context, companyId, userId) {
     .onConflict(['companyId', 'userId'])
     .merge(['status', 'invitedAt'])
     .returning('*');
+  await context.database('users').where({ id: userId }).update({ isWorker: true });
   await notifyAdmins(context, membership, 'joinRequested');
   return membership;
 }
@@ -51,7 +52,7 @@ export async function createJoinRequest(context, userId, { code, ...choices }) {
 
     const membership =
       openMembership ?? (await insertJoinRequest(transactionContext, company.id, userId));
-    await saveChoices(transactionContext, userId, membership.id, choices);
+    await saveChoices(transactionContext, membership.id, choices);
     return getOwnMembership(transactionContext, userId, membership.id);
   });
 }

@@ -6,10 +6,10 @@ const TEMPLATES = {
       `Open Handline, sign in or create an account with ${email}, and accept the invite under Rosters.`,
   }),
   es: ({ companyName, email }) => ({
-    subject: `${companyName} te invitó a su lista`,
+    subject: `${companyName} te invitó a su plantilla`,
     body:
-      `${companyName} usa Handline para enviar asignaciones a las personas de su lista. ` +
-      `Abre Handline, inicia sesión o crea una cuenta con ${email} y acepta la invitación en Listas.`,
+      `${companyName} usa Handline para enviar asignaciones a las personas de su plantilla. ` +
+      `Abre Handline, inicia sesión o crea una cuenta con ${email} y acepta la invitación en Plantillas.`,
   }),
 };
 

@@ -1,4 +1,4 @@
-import { isEmpty, isUndefined, omit, omitBy } from 'lodash-es';
+import { isEmpty, omit } from 'lodash-es';
 import { fetchPage } from '../../database/fetchPage.js';
 import { runTransaction } from '../../database/runTransaction.js';
 import { selectCompanySummary } from '../companies/summary.js';
@@ -45,11 +45,9 @@ export async function listOwnMemberships({ database }, userId, pageOptions) {
   return { ...page, items: page.items.map((item) => omit(item, 'companyName')) };
 }
 
-/** Saves the worker's choices on a membership, and `phone` on their profile. */
-export async function saveChoices({ database }, userId, membershipId, { phone, ...choices }) {
-  const changes = omitBy(choices, isUndefined);
-  if (!isEmpty(changes)) await database('memberships').where({ id: membershipId }).update(changes);
-  if (phone) await database('users').where({ id: userId }).update({ phone });
+/** @param {{ sharePhone?: boolean, positionsOfInterest?: string[] }} choices */
+export async function saveChoices({ database }, membershipId, choices) {
+  if (!isEmpty(choices)) await database('memberships').where({ id: membershipId }).update(choices);
 }
 
 export function acceptInvite(context, userId, membershipId, choices) {
@@ -58,7 +56,7 @@ export function acceptInvite(context, userId, membershipId, choices) {
     if (membership.status !== 'active') {
       requireStatus(membership, 'invited');
       await activateMembership(transactionContext, membership, userId);
-      await saveChoices(transactionContext, userId, membershipId, choices);
+      await saveChoices(transactionContext, membershipId, choices);
       await notifyAdmins(transactionContext, membership, 'rosterInviteAccepted');
     }
     return getOwnMembership(transactionContext, userId, membershipId);
@@ -84,7 +82,7 @@ export function declineInvite(context, userId, membershipId) {
 export function updateOwnMembership(context, userId, membershipId, choices) {
   return runTransaction(context, async (transactionContext) => {
     requireStatus(await lockOwnMembership(transactionContext, membershipId, userId), 'active');
-    await saveChoices(transactionContext, userId, membershipId, choices);
+    await saveChoices(transactionContext, membershipId, choices);
     return getOwnMembership(transactionContext, userId, membershipId);
   });
 }

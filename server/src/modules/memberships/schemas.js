@@ -5,7 +5,6 @@ import {
   createTextSchema,
   emailSchema,
   idSchema,
-  phoneSchema,
   timestampSchema,
 } from '../../http/schemas.js';
 import { emergencyContactSchema } from '../accounts/schemas.js';
@@ -29,10 +28,7 @@ export const inviteSchema = z
     'exactly one of userId and email is required',
   );
 
-export const phoneSharingFields = {
-  sharePhone: z.boolean().optional(),
-  phone: phoneSchema.optional().meta({ description: "Replaces the profile's phone number" }),
-};
+export const phoneSharingFields = { sharePhone: z.boolean().optional() };
 
 export const acceptInviteSchema = z.object(phoneSharingFields);
 

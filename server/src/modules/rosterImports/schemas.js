@@ -8,13 +8,7 @@ export const importQuerySchema = z.object({
 export const pastedListSchema = z.object({ text: z.string().max(200_000).optional() });
 
 export const importRequestContent = {
-  'multipart/form-data': {
-    schema: {
-      type: 'object',
-      properties: { file: { type: 'string', format: 'binary' } },
-      required: ['file'],
-    },
-  },
+  'text/csv': { schema: { type: 'string', format: 'binary' } },
   'application/json': { schema: pastedListSchema },
 };
 

@@ -9,19 +9,17 @@ import { createInvites, findMembershipsByEmail, INVITE_LIMIT } from '../membersh
 const MAX_NAME_LENGTH = 80;
 const MAX_CELL_LENGTH = 300;
 
-/** Removes invisible characters and repeated spaces, which cells pick up when they are pasted. */
+// Zero-width and direction marks, which an address picks up when it is copied from a page.
+const INVISIBLE_CHARACTER_PATTERN = /\p{Cf}/gu;
+
 function cleanCell(cell, maxLength) {
-  const text = cell
-    .normalize()
-    .replace(/\p{Cf}/gu, '')
-    .replace(/\s+/g, ' ');
-  return text.trim().slice(0, maxLength).toWellFormed();
+  return cell.normalize().replace(/\s+/g, ' ').trim().slice(0, maxLength).toWellFormed();
 }
 
 function validateEntry(entry) {
   const row = {
     rowNumber: entry.rowNumber,
-    email: cleanCell(entry.email, MAX_CELL_LENGTH),
+    email: cleanCell(entry.email.replace(INVISIBLE_CHARACTER_PATTERN, ''), MAX_CELL_LENGTH),
     name: cleanCell(entry.name, MAX_NAME_LENGTH),
   };
   if (row.email === '') return { ...row, status: 'invalid', reason: 'missing_email' };

@@ -1,1 +1,0 @@
-export { notifyWaitingInvites as claimEmailInvites } from './notify.js';
