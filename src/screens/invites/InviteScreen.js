@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Screen, SearchField, Column } from '../../components';
+import { SPACING } from '../../constants/tokens';
+import { getFieldLimits } from '../../utils/fieldRules';
+import { EmailInvite } from './components/EmailInvite';
+import { InviteOptions } from './components/InviteOptions';
+import { UserResults } from './components/UserResults';
+
+const MIN_SEARCH_LENGTH = 2;
+
+export function InviteScreen({ route }) {
+  const { t } = useTranslation('invites');
+  const { companyId } = route.params;
+  const [text, setText] = useState('');
+  const search = text.trim();
+
+  function renderBody() {
+    if (search.includes('@'))
+      return <EmailInvite companyId={companyId} email={search} onSent={() => setText('')} />;
+    if (search.length >= MIN_SEARCH_LENGTH)
+      return <UserResults companyId={companyId} search={search} />;
+    return <InviteOptions companyId={companyId} />;
+  }
+
+  return (
+    <Screen title={t('invite.title')}>
+      <Column style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
+        <SearchField
+          placeholder={t('invite.searchPlaceholder')}
+          inputMode="email"
+          maxLength={getFieldLimits('inviteWorker', 'email').maxLength}
+          value={text}
+          onChange={setText}
+        />
+      </Column>
+      {renderBody()}
+    </Screen>
+  );
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button, IconText, ListRow } from '../../../components';
+import { SCREENS } from '../../../constants/screens';
+import { useApproveJoinRequest } from '../../../queries/rosterQueries';
+import { findCertification } from '../../../utils/catalog';
+import { joinDetails } from '../../../utils/text';
+import { MemberAvatar } from './MemberAvatar';
+import { MemberBadge } from './MemberBadge';
+
+const MAX_POSITION_COUNT = 3;
+
+/** Omits a position that ranks below a qualified one, such as FFT2 beside FFT1. */
+function listHighestPositions(positions) {
+  const lowerCodes = positions
+    .filter(({ isTrainee }) => !isTrainee)
+    .flatMap(({ code }) => findCertification(code).lowerCodes);
+  return positions.filter(({ code }) => !lowerCodes.includes(code));
+}
+
+function describeMember({ user, name, email, positions }, t) {
+  if (!user) return name === email ? t('member.invitedByEmail') : email;
+  if (positions.length === 0) return t('member.noPositions');
+
+  const labels = listHighestPositions(positions).map(({ code, isTrainee }) =>
+    isTrainee ? t('member.trainee', { code }) : code,
+  );
+  const hiddenCount = labels.length - MAX_POSITION_COUNT;
+  return (
+    joinDetails(...labels.slice(0, MAX_POSITION_COUNT)) +
+    (hiddenCount > 0 ? ` +${hiddenCount}` : '')
+  );
+}
+
+function ApproveButton({ membershipId, name }) {
+  const { t } = useTranslation('rosters');
+  const approval = useApproveJoinRequest({ successMessage: t('member.approved', { name }) });
+  return (
+    <Button
+      isCompact
+      label={t('member.approve')}
+      aria-label={t('member.approveName', { name })}
+      isLoading={approval.isPending}
+      onPress={() => approval.mutate(membershipId)}
+    />
+  );
+}
+
+export const MemberRow = memo(function MemberRow({ member }) {
+  const { t } = useTranslation('rosters');
+  const navigation = useNavigation();
+  const name = member.name || t('member.unnamed');
+  const isRequest = member.status === 'requested';
+
+  return (
+    <ListRow
+      leading={<MemberAvatar member={member} />}
+      title={name}
+      subtitle={describeMember(member, t)}
+      badge={isRequest ? null : <MemberBadge member={member} />}
+      action={
+        isRequest ? <ApproveButton key={member.id} membershipId={member.id} name={name} /> : null
+      }
+      onPress={() => navigation.navigate(SCREENS.MEMBER, { membershipId: member.id })}
+    >
+      {member.alertsEnabled === false ? (
+        <IconText icon="notifications-off-outline" color="warning">
+          {t('member.alertsOff')}
+        </IconText>
+      ) : null}
+    </ListRow>
+  );
+});
