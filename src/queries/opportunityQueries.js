@@ -65,24 +65,38 @@ export function useOpportunity(opportunityId, options) {
   });
 }
 
-/** A query whose `data` is the IANA zone at `location`. It is idle while `location` is null. */
-export function useTimeZone(location) {
-  return useApiQuery({
+function buildTimeZoneQuery(location) {
+  return {
     queryKey: opportunityKeys.timeZone(location),
     queryFn: () => getTimeZone(location),
-    enabled: Boolean(location),
     staleTime: Infinity,
     // The location can be the phone's own position.
     meta: { isTransient: true },
-  });
+  };
 }
 
-/** `mutate(input)` updates `opportunityId`, or creates an opportunity when that is undefined. */
-export function useSaveOpportunity(opportunityId, options) {
+/** A query whose `data` is the IANA zone at `location`. It is idle while `location` is null. */
+export function useTimeZone(location) {
+  return useApiQuery({ ...buildTimeZoneQuery(location), enabled: Boolean(location) });
+}
+
+/** Returns `findTimeZone(location)`, which resolves from the cache when it can. */
+export function useTimeZoneLookup() {
+  const queryClient = useQueryClient();
+  return (location) => queryClient.ensureQueryData(buildTimeZoneQuery(location));
+}
+
+/**
+ * Updates `opportunityId`, or creates an opportunity when that is undefined. `buildInput` converts
+ * the variables of `mutate` to the request body and may be asynchronous.
+ */
+export function useSaveOpportunity(opportunityId, { buildInput = (input) => input, ...options }) {
   const queryClient = useQueryClient();
   return useApiMutation({
-    mutationFn: (input) =>
-      opportunityId ? updateOpportunity(opportunityId, input) : createOpportunity(input),
+    mutationFn: async (variables) => {
+      const input = await buildInput(variables);
+      return opportunityId ? updateOpportunity(opportunityId, input) : createOpportunity(input);
+    },
     updateCache: (saved) => queryClient.setQueryData(opportunityKeys.detail(saved.id), saved),
     ...options,
   });

@@ -14,6 +14,7 @@ export const opportunities = {
     payFrom: 'From {{pay}}',
     qualification: {
       qualifies: 'You qualify',
+      noRequirements: 'Open to all',
       applicantQualifies: 'Qualifies',
       needs: 'Needs {{names}}',
       needsMore: 'Needs {{name}} +{{count}}',
@@ -65,6 +66,7 @@ export const opportunities = {
       ours: 'Our postings',
       board: 'Everyone',
       create: 'New opportunity',
+      createFirst: 'Post an opportunity',
       statuses: { open: 'Open', draft: 'Drafts', filled: 'Filled', closed: 'Closed' },
       emptyTitle: {
         open: 'Nothing is open',
@@ -91,6 +93,7 @@ export const opportunities = {
       requirements: 'Requirements',
       positions: 'Positions',
       onePosition: 'You need to hold one of these.',
+      neededCount: '{{count}} needed',
       addCertification: 'Add {{name}} to your profile',
       held: 'You have it',
       draftNotice: 'This is a draft. Only your admins can see it.',
@@ -130,7 +133,6 @@ export const opportunities = {
       withdrawMessage: '{{name}} will be told, and any place you hold is given up.',
       withdrawConfirm: 'Withdraw',
       withdrawn: 'Withdrawn',
-      sharePhone: 'Share my phone number',
       urgentNote:
         'Urgent jobs are filled by offers to the roster. If they want you, the company invites you to its roster first.',
       noticeTitle: {
@@ -206,6 +208,7 @@ export const opportunities = {
       zoneHint: 'Times are local to the location ({{zone}}).',
       zoneHintPending: 'Times are local to the location.',
       who: 'Who you need',
+      whoAttends: 'Who can attend',
       positionsNeeded: 'People needed',
       seats: 'Seats',
       positions: 'Positions',
@@ -230,14 +233,14 @@ export const opportunities = {
       incidentNumber: 'Incident number',
       requestNumber: 'Request number',
       report: 'Report',
+      reportZoneHint: 'The time is local to the report location.',
       reportLocation: 'Report location',
       saveDraft: 'Save draft',
       saved: 'Saved',
-      checkFields: 'Check the fields marked in red.',
+      checkFields: 'Some fields need your attention.',
       endBeforeStart: "The end can't be before the start.",
       endInPast: 'Choose an end that is still ahead.',
       reportAfterEnd: "The report time can't be after the end.",
-      tooManyPeople: 'Positions can add up to {{count}} people at most.',
     },
     errors: {
       below_accepted_count: 'You already accepted {{count}}, so you need at least that many.',
@@ -274,6 +277,7 @@ export const opportunities = {
     payFrom: 'Desde {{pay}}',
     qualification: {
       qualifies: 'Calificas',
+      noRequirements: 'Sin requisitos',
       applicantQualifies: 'Califica',
       needs: 'Falta {{names}}',
       needsMore: 'Falta {{name}} +{{count}}',
@@ -322,6 +326,7 @@ export const opportunities = {
       ours: 'Nuestras',
       board: 'Todas',
       create: 'Nueva oportunidad',
+      createFirst: 'Publicar una oportunidad',
       statuses: { open: 'Abiertas', draft: 'Borradores', filled: 'Completas', closed: 'Cerradas' },
       emptyTitle: {
         open: 'No hay nada abierto',
@@ -349,6 +354,7 @@ export const opportunities = {
       requirements: 'Requisitos',
       positions: 'Puestos',
       onePosition: 'Necesitas tener uno de estos.',
+      neededCount: 'Vacantes: {{count}}',
       addCertification: 'Agregar {{name}} a tu perfil',
       held: 'Lo tienes',
       draftNotice: 'Es un borrador. Solo tus administradores pueden verlo.',
@@ -388,7 +394,6 @@ export const opportunities = {
       withdrawMessage: 'Se avisará a {{name}} y, si tienes un lugar, lo dejas libre.',
       withdrawConfirm: 'Retirar',
       withdrawn: 'Retirada',
-      sharePhone: 'Compartir mi teléfono',
       urgentNote:
         'Los trabajos urgentes se cubren con ofertas a la plantilla. Si le interesas, la empresa primero te invita a su plantilla.',
       noticeTitle: {
@@ -468,6 +473,7 @@ export const opportunities = {
       zoneHint: 'Las horas son las del lugar ({{zone}}).',
       zoneHintPending: 'Las horas son las del lugar.',
       who: 'A quién necesitas',
+      whoAttends: 'Quién puede asistir',
       positionsNeeded: 'Personas necesarias',
       seats: 'Cupos',
       positions: 'Puestos',
@@ -492,14 +498,14 @@ export const opportunities = {
       incidentNumber: 'Número del incidente',
       requestNumber: 'Número de pedido',
       report: 'reunión',
+      reportZoneHint: 'La hora es la del punto de reunión.',
       reportLocation: 'Punto de reunión',
       saveDraft: 'Guardar borrador',
       saved: 'Guardado',
-      checkFields: 'Revisa los campos marcados en rojo.',
+      checkFields: 'Hay campos que debes revisar.',
       endBeforeStart: 'El fin no puede ser antes del inicio.',
       endInPast: 'Elige un fin que aún no haya pasado.',
       reportAfterEnd: 'La hora de reunión no puede ser después del fin.',
-      tooManyPeople: 'Los puestos pueden sumar {{count}} personas como máximo.',
     },
     errors: {
       below_accepted_count: 'Ya aceptaste a {{count}}, así que necesitas al menos esa cantidad.',

@@ -31,9 +31,12 @@ export function ApplicationBadge({ application }) {
 }
 
 /** Whether the viewer qualifies, or the first thing that is missing. */
-export function QualificationBadge({ opportunity: { qualification, positions } }) {
+export function QualificationBadge({ opportunity: { qualification, positions, requiredCerts } }) {
   const { t } = useTranslation('opportunities');
   const { listMissingNames } = useOpportunityText();
+  if (positions.length + requiredCerts.length === 0) {
+    return <Badge label={t('qualification.noRequirements')} />;
+  }
   if (qualification.qualifies)
     return <Badge tone="success" icon="checkmark" label={t('qualification.qualifies')} />;
 

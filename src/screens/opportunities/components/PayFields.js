@@ -6,7 +6,7 @@ const PAY_UNITS = ['hour', 'day', 'total'];
 
 /** Returns the `payAmount` and `payUnit` form values of `pay`. */
 export function buildPayValues(pay) {
-  return { payAmount: pay ? String(pay.amount) : '', payUnit: pay?.unit ?? 'hour' };
+  return { payAmount: pay ? pay.amount.toFixed(2) : '', payUnit: pay?.unit ?? 'hour' };
 }
 
 export function parsePayValues({ payAmount, payUnit }) {

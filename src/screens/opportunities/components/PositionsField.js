@@ -46,11 +46,6 @@ export function PositionsField({ value, onChange, label, hint, error, isOptional
     setPayPosition(null);
   }
 
-  function addPosition(code) {
-    setIsAdding(false);
-    onChange([...value, { code, count: 1 }]);
-  }
-
   function renderPosition(position) {
     const { code, count, pay } = position;
     return (
@@ -98,7 +93,7 @@ export function PositionsField({ value, onChange, label, hint, error, isOptional
           positionsOnly
           title={t('edit.addPosition')}
           excludedCodes={value.map(({ code }) => code)}
-          onSelect={addPosition}
+          onSelect={(code) => onChange([...value, { code, count: 1 }])}
           onClose={() => setIsAdding(false)}
         />
       ) : null}

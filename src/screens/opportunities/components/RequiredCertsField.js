@@ -11,7 +11,6 @@ export function RequiredCertsField({ value, onChange, label, hint, error }) {
   const [isAdding, setIsAdding] = useState(false);
 
   function addCertification(name) {
-    setIsAdding(false);
     if (!value.includes(name)) onChange([...value, name]);
   }
 
