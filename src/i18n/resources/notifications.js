@@ -1,1 +1,109 @@
-export const notifications = { en: {}, es: {} };
+export const notifications = {
+  en: {
+    markAllRead: 'Mark all as read',
+    markedAllRead: 'All marked as read',
+    unread: 'Unread',
+    today: 'Today',
+    earlier: 'Earlier',
+    emptyTitle: 'No notifications yet',
+    emptyMessage: 'Offers, invites and updates from your companies show up here.',
+    channels: { urgent: 'Offers and assignments', default: 'Other updates' },
+    permission: {
+      title: 'Alerts are off',
+      message: 'Offers fill in minutes. Turn alerts on so that this phone tells you about them.',
+      blockedMessage:
+        "Offers fill in minutes. Allow notifications for Handline in your phone's settings.",
+      enable: 'Enable alerts',
+      enabledTitle: 'Alerts are on',
+      enabledMessage: 'This phone can show Handline alerts.',
+    },
+    settings: {
+      title: 'Notification settings',
+      sendTest: 'Send a test alert',
+      testSent: 'Test alert sent',
+      testMuted: 'Turn on Offers to send a test.',
+      typesTitle: 'Alert me about',
+      typesNote: 'What you switch off still appears in Notifications.',
+      limitTitle: 'When Handline is closed',
+      limitMessage:
+        'Alerts arrive right away only while the app is open. When it is closed, your phone checks from time to time, so open Handline often when you expect a callout.',
+      muteOffersTitle: 'Turn off offer alerts?',
+      muteOffersMessage: "You won't get an alert or an email when a company offers you work.",
+      muteOffers: 'Turn off',
+    },
+    types: {
+      offer: { title: 'Offers', description: 'New, changed and cancelled offers' },
+      assignment: { title: 'Assignments', description: 'Crew messages, new dates and releases' },
+      callout: { title: 'Callouts', description: 'Full crews, withdrawals and unfilled positions' },
+      invite: { title: 'Rosters', description: 'Invites, join requests and their answers' },
+      application: { title: 'Applications', description: 'New applicants and decisions' },
+      opportunity: {
+        title: 'Opportunities',
+        description: 'Jobs, training and events from your companies',
+      },
+      certification: {
+        title: 'Reminders',
+        description: 'Expiring certifications and availability',
+      },
+      gear: { title: 'Gear', description: 'Issued and overdue items' },
+      account: { title: 'Account', description: 'Changes to your role in a company' },
+    },
+  },
+  es: {
+    markAllRead: 'Marcar todo como leído',
+    markedAllRead: 'Todo marcado como leído',
+    unread: 'Sin leer',
+    today: 'Hoy',
+    earlier: 'Anteriores',
+    emptyTitle: 'Aún no tienes notificaciones',
+    emptyMessage: 'Aquí verás ofertas, invitaciones y novedades de tus empresas.',
+    channels: { urgent: 'Ofertas y asignaciones', default: 'Otras novedades' },
+    permission: {
+      title: 'Las alertas están desactivadas',
+      message:
+        'Las ofertas se cubren en minutos. Activa las alertas para que este teléfono te avise.',
+      blockedMessage:
+        'Las ofertas se cubren en minutos. Permite las notificaciones de Handline en los ajustes de tu teléfono.',
+      enable: 'Activar alertas',
+      enabledTitle: 'Alertas activadas',
+      enabledMessage: 'Este teléfono puede mostrar alertas de Handline.',
+    },
+    settings: {
+      title: 'Ajustes de alertas',
+      sendTest: 'Enviar alerta de prueba',
+      testSent: 'Alerta de prueba enviada',
+      testMuted: 'Activa Ofertas para enviar una prueba.',
+      typesTitle: 'Avísame sobre',
+      typesNote: 'Lo que desactives seguirá apareciendo en tu bandeja.',
+      limitTitle: 'Cuando Handline está cerrada',
+      limitMessage:
+        'Las alertas llegan al instante solo con la aplicación abierta. Si está cerrada, tu teléfono revisa de vez en cuando; abre Handline seguido si esperas una convocatoria.',
+      muteOffersTitle: '¿Desactivar las alertas de ofertas?',
+      muteOffersMessage: 'No recibirás alerta ni correo cuando una empresa te ofrezca trabajo.',
+      muteOffers: 'Desactivar',
+    },
+    types: {
+      offer: { title: 'Ofertas', description: 'Ofertas nuevas, cambiadas y canceladas' },
+      assignment: {
+        title: 'Asignaciones',
+        description: 'Mensajes a la cuadrilla, fechas y liberaciones',
+      },
+      callout: {
+        title: 'Convocatorias',
+        description: 'Cuadrillas completas, retiros y puestos sin cubrir',
+      },
+      invite: { title: 'Plantillas', description: 'Invitaciones, solicitudes y sus respuestas' },
+      application: { title: 'Postulaciones', description: 'Nuevos postulantes y decisiones' },
+      opportunity: {
+        title: 'Oportunidades',
+        description: 'Trabajos, cursos y eventos de tus empresas',
+      },
+      certification: {
+        title: 'Recordatorios',
+        description: 'Certificaciones por vencer y disponibilidad',
+      },
+      gear: { title: 'Equipo', description: 'Artículos entregados y atrasados' },
+      account: { title: 'Cuenta', description: 'Cambios en tu rol en una empresa' },
+    },
+  },
+};
