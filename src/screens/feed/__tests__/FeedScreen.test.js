@@ -1,0 +1,87 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildCompany } from '../../../../test/support/records';
+import { renderScreen } from '../../../../test/support/renderScreen';
+import { createPage } from '../../../../test/support/stubApi';
+import { SCREENS } from '../../../constants/screens';
+import { useConnectionStore } from '../../../store/connectionStore';
+import { FeedScreen } from '../FeedScreen';
+import { buildPost } from './records';
+
+function renderFeed(post, responses) {
+  return renderScreen(FeedScreen, {
+    responses: { 'GET /posts': createPage([post]), ...responses },
+  });
+}
+
+const findLikeButton = (count) => screen.findByRole('checkbox', { name: `Like, ${count} likes` });
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+it("shows a like before the response, and then the server's count", async () => {
+  let answerLike;
+  await renderFeed(buildPost(), {
+    'PUT /posts/post-1/like': () => new Promise((resolve) => (answerLike = resolve)),
+  });
+
+  fireEvent.press(await findLikeButton(12));
+
+  expect(await findLikeButton(13)).toBeChecked();
+  await act(async () => answerLike(buildPost({ isLiked: true, likeCount: 20 })));
+  expect(await findLikeButton(20)).toBeChecked();
+});
+
+it('rolls a like back when offline', async () => {
+  await renderFeed(buildPost());
+  const likeButton = await findLikeButton(12);
+  act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+  fireEvent.press(likeButton);
+
+  await screen.findByText("You're offline.");
+  expect(await findLikeButton(12)).not.toBeChecked();
+});
+
+it("opens the company page from a company's post", async () => {
+  const { getCurrentRoute } = await renderFeed(buildPost({ company: buildCompany() }));
+
+  fireEvent.press(await screen.findByText('Juniper Ridge Fire'));
+
+  expect(getCurrentRoute()).toMatchObject({
+    name: SCREENS.COMPANY,
+    params: { companyId: 'company-1' },
+  });
+});
+
+it("offers neither report nor block on the user's own post", async () => {
+  await renderFeed(buildPost({ authorId: 'user-1', canDelete: true }));
+
+  await pressButton(/^Options/);
+
+  await screen.findByText('Delete post');
+  expect(screen.queryByText(/^(Report|Block)/)).toBeNull();
+});
+
+it('sends the chosen report reason', async () => {
+  const { listRequests } = await renderFeed(buildPost(), {
+    'POST /posts/post-1/reports': buildPost({ isReported: true }),
+  });
+  await pressButton(/^Options/);
+  await pressButton('Report post');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Harassment or hate' }));
+
+  await pressButton('Send report');
+
+  await screen.findByText('Thanks. Your report was sent.');
+  expect(listRequests('POST /posts/post-1/reports')[0].body).toEqual({ reason: 'harassment' });
+});
+
+it('expands a long post', async () => {
+  const text = 'Line is in. '.repeat(100);
+  await renderFeed(buildPost({ text }));
+
+  await pressButton('Show more');
+
+  await waitFor(() => expect(screen.getByText(text).props.numberOfLines).toBeUndefined());
+});
