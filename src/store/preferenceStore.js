@@ -11,6 +11,8 @@ const DEFAULT_PREFERENCES = {
   distanceUnit: null,
   /** Null selects the worker context. */
   activeCompanyId: null,
+  /** The user or company ids whose first-steps checklist was hidden. */
+  hiddenChecklistIds: [],
 };
 
 export const usePreferenceStore = create(
