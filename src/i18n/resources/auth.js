@@ -1,6 +1,7 @@
 export const auth = {
   en: {
     tagline: 'Find fire work. Fill your crew.',
+    useLanguage: 'Use in English',
     email: 'Email',
     password: 'Password',
     newPassword: 'New password',
@@ -18,7 +19,7 @@ export const auth = {
       requestMessage: "Enter your account's email and we'll send you a code to choose a new one.",
       send: 'Send code',
       codeHeading: 'Check your email',
-      codeMessage: 'If {{email}} has an account, we sent it a code. Use it soon: it expires.',
+      codeMessage: 'If {{email}} has an account, we sent it a code. It works for a few minutes.',
       code: 'Code',
       codeInvalid: 'Enter the {{count}} digits from the email.',
       resend: 'Send a new code',
@@ -32,8 +33,7 @@ export const auth = {
       worker: "I'm a worker",
       workerDescription: 'Find jobs and training, join rosters and answer callouts.',
       company: 'I represent a company',
-      companyDescription:
-        'Post jobs, keep a qualified roster and call out crews. For agencies too.',
+      companyDescription: 'Or an agency. Post jobs, keep a roster and call out crews.',
       signedInAs: 'Signed in as {{email}}',
     },
     errors: {
@@ -46,6 +46,7 @@ export const auth = {
   },
   es: {
     tagline: 'Encuentra trabajo. Completa tu cuadrilla.',
+    useLanguage: 'Usar en español',
     email: 'Correo',
     password: 'Contraseña',
     newPassword: 'Contraseña nueva',
@@ -63,8 +64,7 @@ export const auth = {
       requestMessage: 'Escribe el correo de tu cuenta y te enviaremos un código para elegir otra.',
       send: 'Enviar código',
       codeHeading: 'Revisa tu correo',
-      codeMessage:
-        'Si {{email}} tiene una cuenta, le enviamos un código. Úsalo pronto, porque vence.',
+      codeMessage: 'Si {{email}} tiene una cuenta, le enviamos un código. Sirve por unos minutos.',
       code: 'Código',
       codeInvalid: 'Escribe los {{count}} dígitos del correo.',
       resend: 'Enviar otro código',
@@ -78,8 +78,7 @@ export const auth = {
       worker: 'Soy trabajador',
       workerDescription: 'Busca trabajos y cursos, únete a plantillas y responde convocatorias.',
       company: 'Represento a una empresa',
-      companyDescription:
-        'Publica trabajos, mantén tu plantilla al día y convoca cuadrillas. También para agencias.',
+      companyDescription: 'O una agencia. Publica trabajos y convoca cuadrillas.',
       signedInAs: 'Sesión iniciada como {{email}}',
     },
     errors: {

@@ -6,6 +6,7 @@ import { useSignIn } from '../../queries/authQueries';
 import { BrandedLayout } from './components/BrandedLayout';
 import { CurrentPasswordField, EmailField } from './components/CredentialFields';
 import { FormError } from './components/FormError';
+import { LanguageLink } from './components/LanguageLink';
 import { PromptLink } from './components/PromptLink';
 
 export function SignInScreen({ navigation }) {
@@ -44,6 +45,7 @@ export function SignInScreen({ navigation }) {
           label={t('signIn.createAccount')}
           onPress={() => navigation.navigate(SCREENS.SIGN_UP)}
         />
+        <LanguageLink />
       </Column>
     </BrandedLayout>
   );

@@ -5,6 +5,7 @@ import { useSignUp } from '../../queries/authQueries';
 import { BrandedLayout } from './components/BrandedLayout';
 import { EmailField, NewPasswordField } from './components/CredentialFields';
 import { FormError } from './components/FormError';
+import { LanguageLink } from './components/LanguageLink';
 import { PromptLink } from './components/PromptLink';
 
 export function SignUpScreen({ navigation }) {
@@ -37,6 +38,7 @@ export function SignUpScreen({ navigation }) {
           label={t('signIn.title')}
           onPress={() => navigation.goBack()}
         />
+        <LanguageLink />
       </Column>
     </BrandedLayout>
   );

@@ -18,13 +18,10 @@ export function formatDistinctCode({ formatCertification, formatCertificationCod
   return formatCertification(code).includes(shortCode) ? null : shortCode;
 }
 
-/** Orders by category, then by issue date from the newest. */
+/** Orders by expiry from the earliest, so that what needs renewing comes first. */
 export function sortCertifications(certifications) {
-  const categories = [...Object.keys(CATEGORY_ICONS), undefined];
-  const getCategoryIndex = ({ code }) => categories.indexOf(findCertification(code)?.category);
-  return [...certifications].sort(
-    (first, second) =>
-      getCategoryIndex(first) - getCategoryIndex(second) ||
-      second.issuedOn.localeCompare(first.issuedOn),
+  const getSortKey = ({ expiresOn, name }) => `${expiresOn ?? '9999'} ${name}`;
+  return [...certifications].sort((first, second) =>
+    getSortKey(first).localeCompare(getSortKey(second)),
   );
 }

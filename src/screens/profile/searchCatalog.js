@@ -1,11 +1,9 @@
 import { CERTIFICATIONS } from '../../utils/catalog';
+import { normalizeSearchText } from '../../utils/text';
 
 /** Removes case, accents and punctuation, so that "s130" matches "S-130". */
 function foldText(text) {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z0-9]/g, '');
+  return normalizeSearchText(text).replace(/[^a-z0-9]/g, '');
 }
 
 function listFoldedNames({ code, title, aliases }) {

@@ -20,7 +20,7 @@ async function requireNoSoleOwnership({ database }, userId) {
     .whereIn('id', ownedCompanyIds)
     .whereNotExists(otherOwners)
     .orderBy('name')
-    .select('id', 'name');
+    .select('id', 'name', 'logoKey');
 
   if (companies.length > 0) {
     throw new ApiError(409, 'sole_owner', 'user is the sole owner of each of params.companies', {

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, Notice, Screen, ScrollBody } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
 import { useUnsavedChangesPrompt } from '../../../hooks/useUnsavedChangesPrompt';
 import { useDeleteCertification, useSaveCertification } from '../../../queries/profileQueries';
 import { confirmAction } from '../../../store/overlayStore';
@@ -19,7 +20,7 @@ const EMPTY_VALUES = {
   card: null,
 };
 
-function buildFormValues(certification, cardFileName) {
+function buildFormValues(certification, formatCertification) {
   const { name, code, isTrainee, issuedOn, expiresOn, issuer, fileKey, mimeType } = certification;
   return {
     name: code ?? name,
@@ -28,7 +29,7 @@ function buildFormValues(certification, cardFileName) {
     issuedOn,
     expiresOn,
     issuer,
-    card: fileKey && { fileKey, mimeType, fileName: cardFileName },
+    card: fileKey && { fileKey, mimeType, fileName: formatCertification(code ?? name) },
   };
 }
 
@@ -77,9 +78,10 @@ function DeleteCertificationButton({ certificationId, onDeleted }) {
 /** Edits `certification` or, without one, adds a certification that starts as `initialName`. */
 export function CertificationForm({ certification, initialName = '', heldCertifications }) {
   const { t } = useTranslation('profile');
+  const { formatCertification } = useFormat();
   const form = useForm({
     defaultValues: certification
-      ? buildFormValues(certification, t('certification.cardFileName'))
+      ? buildFormValues(certification, formatCertification)
       : { ...EMPTY_VALUES, name: initialName },
   });
   const { isDirty } = form.formState;

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconText, IconTile, ListRow } from '../../../components';
+import { IconTile, ListRow, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../utils/text';
 import { formatDistinctCode, getCertificationIcon } from '../certificationDisplay';
@@ -20,16 +20,16 @@ export function CertificationRow({ certification, onPress, action, children }) {
       subtitle={joinDetails(
         code && formatDistinctCode(format, code),
         expiresOn ? format.formatDate(expiresOn) : t('expiry.none'),
+        fileKey && t('certification.cardAttached'),
       )}
       badge={<ExpiryBadge expiresOn={expiresOn} />}
       action={action}
       onPress={onPress}
     >
-      {fileKey ? <IconText icon="attach">{t('certification.cardAttached')}</IconText> : null}
       {companyNames ? (
-        <IconText icon="checkmark-circle" color="success">
+        <Text variant="secondary" color="success">
           {t('certification.verifiedBy', { companyNames })}
-        </IconText>
+        </Text>
       ) : null}
       {children}
     </ListRow>

@@ -46,7 +46,7 @@ export function ContactSection({ profile, isOwn }) {
           <ListRow
             leading={<IconTile icon="medkit-outline" tone="neutral" />}
             title={joinDetails(emergencyContact.name, emergencyContact.relationship)}
-            subtitle={joinDetails(t('emergencyContact.title'), emergencyContact.phone)}
+            subtitle={`${t('emergencyContact.title')}\n${emergencyContact.phone}`}
             action={isOwn ? null : <CallButton {...emergencyContact} />}
           />
         ) : null}

@@ -1,0 +1,34 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildAdminAccount } from '../../../../test/support/records';
+import { renderScreen } from '../../../../test/support/renderScreen';
+import { usePreferenceStore } from '../../../store/preferenceStore';
+import { MeScreen } from '../MeScreen';
+
+async function chooseOption(rowName, optionName) {
+  await userEvent.press(screen.getByRole('button', { name: rowName }));
+  await userEvent.press(screen.getByRole('radio', { name: optionName }));
+}
+
+it('switches from the worker context to a company', async () => {
+  await renderScreen(MeScreen, { account: buildAdminAccount({ isWorker: true }) });
+
+  await chooseOption(/Switch/, /Juniper Ridge Fire/);
+
+  expect(screen.getByText('Company page')).toBeOnTheScreen();
+});
+
+it('stores the appearance', async () => {
+  await renderScreen(MeScreen);
+
+  await chooseOption(/Appearance/, 'Dark');
+
+  expect(usePreferenceStore.getState().appearance).toBe('dark');
+});
+
+it('stores the distance unit', async () => {
+  await renderScreen(MeScreen);
+
+  await chooseOption(/Distance/, 'Kilometers');
+
+  expect(usePreferenceStore.getState().distanceUnit).toBe('km');
+});
