@@ -12,6 +12,7 @@ import {
   sendOffers,
   withdrawOffer,
 } from '../services/offerService';
+import { updateOpportunity } from '../services/opportunityService';
 
 // A new offer arrives by push; this poll covers a worker who has switched offer alerts off.
 const PENDING_POLL_INTERVAL_MS = 30_000;
@@ -113,4 +114,16 @@ export function useCancelOffer(opportunityId, options) {
 
 export function useRecordOfferAnswer(opportunityId, options) {
   return useMemberOfferMutation(opportunityId, recordOfferAnswer, options);
+}
+
+export function useSetBackfill(opportunityId) {
+  const queryClient = useQueryClient();
+  return useApiMutation({
+    mutationFn: (backfill) => updateOpportunity(opportunityId, { backfill }),
+    updateCache: ({ backfill }) =>
+      queryClient.setQueryData(offerKeys.forOpportunity(opportunityId), (page) => ({
+        ...page,
+        opportunity: { ...page.opportunity, backfill },
+      })),
+  });
 }

@@ -61,8 +61,8 @@ export function listOpportunityOffers(opportunityId) {
 }
 
 /** @returns {Promise<{ items: MemberOffer[] }>} */
-export function sendOffers(opportunityId, { offers, windowMinutes }) {
-  return apiClient.post(`/opportunities/${opportunityId}/offers`, { offers, windowMinutes });
+export function sendOffers(opportunityId, body) {
+  return apiClient.post(`/opportunities/${opportunityId}/offers`, body);
 }
 
 /** @returns {Promise<MemberOffer>} */

@@ -10,6 +10,7 @@ const {
   createMember,
   createUnsentCallout,
   createUser,
+  getOpportunityRow,
   listNotificationEvents,
 } = setUpOffers();
 
@@ -75,6 +76,14 @@ describe('POST /opportunities/:id/offers', () => {
     const { body } = await sendOffers(await createUnsentCallout({ reportAt }));
 
     expect(body.items[0].startsAt).toBe(reportAt.toISOString());
+  });
+
+  it('switches backfill on with the offers', async () => {
+    const callout = await createUnsentCallout();
+
+    await sendOffers(callout, { backfill: true }).expect(201);
+
+    expect((await getOpportunityRow(callout.opportunity)).backfill).toBe(true);
   });
 
   it('names each ineligible member', async () => {

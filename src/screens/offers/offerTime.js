@@ -17,3 +17,7 @@ export function getCurrentStatus(offer, { now, dataUpdatedAt }) {
 export function getReportTimeZone(opportunity) {
   return opportunity.reportTimeZone ?? opportunity.timeZone;
 }
+
+export function hasEnded({ endsAt }) {
+  return Date.parse(endsAt) <= Date.now();
+}

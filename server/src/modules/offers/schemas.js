@@ -146,6 +146,7 @@ export const sendOffersSchema = z
     positionCode: allowNull(positionCodeSchema).optional(),
     offers: newOfferListSchema.optional().describe('Replaces userIds for several positions.'),
     windowMinutes: windowMinutesSchema.optional(),
+    backfill: z.boolean().optional().describe('Sets the backfill switch of the opportunity.'),
   })
   .refine(({ userIds, offers }) => Boolean(userIds) !== Boolean(offers), {
     path: ['userIds'],

@@ -82,7 +82,7 @@ export async function listOpportunityOffers(context, opportunityId, adminId, pag
 }
 
 export function sendOpportunityOffers(context, opportunityId, adminId, body) {
-  const { userIds, positionCode, windowMinutes } = body;
+  const { userIds, positionCode, windowMinutes, backfill } = body;
   const offers = body.offers ?? uniq(userIds).map((userId) => ({ userId, positionCode }));
 
   return runTransaction(context, async (transactionContext) => {
@@ -93,6 +93,10 @@ export function sendOpportunityOffers(context, opportunityId, adminId, body) {
       { lock: true },
     );
     const sentOffers = await sendOffers(transactionContext, opportunity, { offers, windowMinutes });
+    if (backfill !== undefined) {
+      const { database } = transactionContext;
+      await database('opportunities').where({ id: opportunityId }).update({ backfill });
+    }
     return { items: await listMemberOffers(transactionContext, opportunity, sentOffers) };
   });
 }

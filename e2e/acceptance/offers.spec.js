@@ -1,0 +1,170 @@
+import {
+  getButton,
+  getText,
+  interceptApi,
+  openLink,
+  openTab,
+  pressButton,
+  restoreApi,
+} from '../support/actions.js';
+import { expect, test } from '../support/fixtures.js';
+
+const CONFIRMED = 'You’re confirmed';
+
+async function createUrgentJob(server, memberNames, overrides) {
+  const company = await server.createCompany();
+  const opportunity = await server.createUrgentOpportunity(company, overrides);
+  const members = await Promise.all(
+    memberNames.map((displayName) => server.createMember(company, { displayName })),
+  );
+  return { company, opportunity, members };
+}
+
+async function sendOffers({ company, opportunity, members }, windowMinutes) {
+  const userIds = members.map(({ id }) => id);
+  const { body } = await company.owner.api
+    .post(`/opportunities/${opportunity.id}/offers`, { userIds, windowMinutes })
+    .expect(201);
+  return body.items;
+}
+
+async function openUrgentFill(openApp, { company, opportunity }) {
+  const page = await openApp(company.owner);
+  await openLink(page, `opportunities/${opportunity.id}/urgent-fill`);
+  return page;
+}
+
+async function openOffer(openApp, member, offer) {
+  const page = await openApp(member);
+  await openLink(page, `offers/${offer.id}`);
+  await expect(getButton(page, 'Accept')).toBeVisible();
+  return page;
+}
+
+const getMemberRow = (page, name) => page.getByRole('button', { name: new RegExp(`^${name}`) });
+
+/** Leaves reads unanswered, as a weak signal does, so that the screen keeps what it has. */
+function stallReads(page) {
+  return interceptApi(page, (route) => route.request().method() !== 'GET' && route.continue());
+}
+
+test('acceptance check 6: the first accept fills the job, cancels the other offer and refuses a later accept', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, ['Ada Whitehorse', 'Tom Becker']);
+  const offers = await sendOffers(job);
+  const adminPage = await openUrgentFill(openApp, job);
+  const firstPage = await openOffer(openApp, job.members[0], offers[0]);
+  const secondPage = await openOffer(openApp, job.members[1], offers[1]);
+  await stallReads(secondPage);
+
+  await pressButton(firstPage, 'Accept');
+
+  await expect(getText(firstPage, CONFIRMED)).toBeVisible();
+  await expect(getText(adminPage, 'Filled', { exact: true })).toBeVisible();
+  await expect(getMemberRow(adminPage, 'Tom Becker')).toContainText('Cancelled');
+
+  await pressButton(secondPage, 'Accept');
+
+  await expect(secondPage.getByRole('alert')).toHaveText(/Position already filled\./);
+});
+
+test('acceptance check 7: a member who is unavailable on the job date is not selectable', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, ['Ada Whitehorse', 'Luis Paz']);
+  const date = job.opportunity.endsAt.toLocaleDateString('en-CA', {
+    timeZone: job.opportunity.timeZone,
+  });
+  await job.members[1].api.put('/me/availability', { days: [{ date, state: 'unavailable' }] });
+
+  const page = await openUrgentFill(openApp, job);
+  await pressButton(page, 'Select all');
+
+  const unavailableRow = page.getByRole('checkbox', { name: /Luis Paz.*Unavailable/ });
+  await expect(unavailableRow).toBeDisabled();
+  await expect(unavailableRow).not.toBeChecked();
+  await expect(getButton(page, 'Send 1 offer')).toBeVisible();
+});
+
+test('acceptance check 8: a 30-minute offer is expired after 31 minutes and cannot be accepted', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, ['Ada Whitehorse']);
+  const [offer] = await sendOffers(job, 30);
+  const page = await openOffer(openApp, job.members[0], offer);
+
+  server.advanceClock({ minutes: 31 });
+
+  await expect(getText(page, 'This offer expired')).toBeVisible();
+  await expect(getButton(page, 'Accept')).toHaveCount(0);
+  expect((await job.members[0].api.post(`/offers/${offer.id}/accept`)).status).toBe(409);
+});
+
+test('a worker on two rosters accepts one of two overlapping offers', async ({
+  server,
+  openApp,
+}) => {
+  const firstJob = await createUrgentJob(server, ['Marisol Reyes']);
+  const [worker] = firstJob.members;
+  const company = await server.createCompany({ name: 'Cascade Wildland' });
+  await server.createMembership(company, worker);
+  const opportunity = await server.createUrgentOpportunity(company, { title: 'Elk Fire' });
+  const secondJob = { company, opportunity, members: [worker] };
+  await sendOffers(firstJob);
+  await sendOffers(secondJob);
+  const otherAdminPage = await openUrgentFill(openApp, secondJob);
+  const page = await openApp(worker);
+
+  await openTab(page, 'Opportunities');
+  await page.getByRole('button', { name: /Offer from Juniper Ridge Fire/ }).click();
+  await expect(getText(page, 'Elk Fire with Cascade Wildland')).toBeVisible();
+  await pressButton(page, 'Accept');
+  await expect(getText(page, CONFIRMED)).toBeVisible();
+
+  await pressButton(page, 'Back');
+  await expect(getText(page, /Offer from|You have an offer/)).toHaveCount(0);
+  await expect(getMemberRow(otherAdminPage, 'Marisol Reyes')).toContainText('Committed elsewhere');
+  await expect(getText(otherAdminPage, /Juniper|Cedar Butte/)).toHaveCount(0);
+});
+
+test('an offer opens from the banner and is accepted while no read is answered', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, ['Ada Whitehorse']);
+  await sendOffers(job);
+  const page = await openApp(job.members[0]);
+  await openTab(page, 'Opportunities');
+  const banner = page.getByRole('button', { name: /You have an offer/ });
+  await expect(banner).toBeVisible();
+  await stallReads(page);
+
+  await banner.click();
+  await pressButton(page, 'Accept');
+
+  await expect(getText(page, CONFIRMED)).toBeVisible();
+  await restoreApi(page);
+});
+
+test('an admin sends more offers and records an answer given by phone', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, ['Ada Whitehorse', 'Tom Becker']);
+  await sendOffers({ ...job, members: [job.members[0]] });
+  const page = await openUrgentFill(openApp, job);
+
+  await pressButton(page, 'Send more');
+  await page.getByRole('checkbox', { name: /Tom Becker/ }).click();
+  await pressButton(page, 'Send 1 offer');
+  await getMemberRow(page, 'Tom Becker').click();
+  await pressButton(page, 'Accepted by phone');
+  await pressButton(page, 'Record answer');
+
+  await expect(getMemberRow(page, 'Tom Becker')).toContainText('By phone to Dale Whitaker');
+  await expect(getText(page, 'Filled', { exact: true })).toBeVisible();
+});

@@ -1,0 +1,31 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { buildOffer } from '../../../../test/support/offerRecords';
+import { renderScreen } from '../../../../test/support/renderScreen';
+import { WithdrawSheet } from '../components/WithdrawSheet';
+
+const WITHDRAW = 'POST /offers/offer-1/withdraw';
+
+function renderSheet() {
+  const Sheet = () => <WithdrawSheet offerId="offer-1" onClose={() => {}} />;
+  return renderScreen(Sheet, { responses: { [WITHDRAW]: buildOffer({ status: 'cancelled' }) } });
+}
+
+const pressWithdraw = () => userEvent.press(screen.getByRole('button', { name: 'Withdraw' }));
+
+it('asks for a reason', async () => {
+  await renderSheet();
+
+  await pressWithdraw();
+
+  expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
+});
+
+it('sends the reason', async () => {
+  const { listRequests } = await renderSheet();
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Truck broke down');
+
+  await pressWithdraw();
+
+  await screen.findByText('You withdrew.');
+  expect(listRequests(WITHDRAW)).toMatchObject([{ body: { reason: 'Truck broke down' } }]);
+});

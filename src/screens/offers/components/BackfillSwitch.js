@@ -1,0 +1,11 @@
+import { useTranslation } from 'react-i18next';
+import { RowGroup, SwitchRow } from '../../../components';
+
+export function BackfillSwitch(switchProps) {
+  const { t } = useTranslation('offers');
+  return (
+    <RowGroup>
+      <SwitchRow title={t('backfill.title')} subtitle={t('backfill.message')} {...switchProps} />
+    </RowGroup>
+  );
+}

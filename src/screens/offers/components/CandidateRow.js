@@ -1,0 +1,64 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Avatar, Badge, SelectableRow } from '../../../components';
+import { useFormat } from '../../../hooks/useFormat';
+import { joinDetails } from '../../../utils/text';
+import { canFillPosition, listPositionReasons } from '../candidateGroups';
+import { describeReasons } from './describeReasons';
+
+function CandidateBadge({ candidate, otherPositionCode }) {
+  const { t } = useTranslation('offers');
+  if (otherPositionCode) {
+    return <Badge tone="accent" label={t('selection.selectedAs', { code: otherPositionCode })} />;
+  }
+  if (candidate.isResting) {
+    return <Badge tone="warning" icon="moon-outline" label={t('selection.resting')} />;
+  }
+  return <Badge label={t(`selection.previous.${candidate.previousOfferStatus}`)} />;
+}
+
+/** `selectedPositionCode` is undefined while the member is not selected for any position. */
+export const CandidateRow = memo(function CandidateRow({
+  candidate,
+  positionCode,
+  selectedPositionCode,
+  onChange,
+}) {
+  const { t } = useTranslation('offers');
+  const format = useFormat();
+  const { user, availability, yearsExperience, positionsOfInterest } = candidate;
+  const identity = { leading: <Avatar user={user} />, title: user.displayName };
+
+  if (!canFillPosition(candidate, positionCode)) {
+    const hasLiveOffer = ['sent', 'accepted'].includes(candidate.previousOfferStatus);
+    return (
+      <SelectableRow
+        {...identity}
+        isDisabled
+        subtitle={describeReasons(listPositionReasons(candidate, positionCode), format)}
+        subtitleColor={hasLiveOffer ? 'secondary' : 'danger'}
+      />
+    );
+  }
+
+  const isSelected = selectedPositionCode === positionCode;
+  const otherPositionCode = isSelected ? null : selectedPositionCode;
+  const hasBadge = otherPositionCode || candidate.isResting || candidate.previousOfferStatus;
+  return (
+    <SelectableRow
+      {...identity}
+      subtitle={joinDetails(
+        t(`selection.${availability}`),
+        t('selection.seasons', { count: yearsExperience }),
+        positionsOfInterest.includes(positionCode) && t('selection.interested'),
+      )}
+      badge={
+        hasBadge ? (
+          <CandidateBadge candidate={candidate} otherPositionCode={otherPositionCode} />
+        ) : null
+      }
+      isSelected={isSelected}
+      onPress={() => onChange([user.id], positionCode, !isSelected)}
+    />
+  );
+});
