@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { readLocale } from '../src/platform/locale';
+import { createFakeAlertPermission } from './fakeAlertPermission';
 import { fakeCalendar } from './fakeCalendar';
 import { FakeDatePicker } from './FakeDatePicker';
 import { fakeFileTransfer } from './fakeFileTransfer';
@@ -20,6 +21,7 @@ const fakeSecureStore = {
 /** The stand-in for src/platform in the browser preview and in screen tests. */
 export function createFakePlatform({ apiUrl }) {
   return {
+    alertPermission: createFakeAlertPermission(),
     apiUrl,
     backButton: { subscribe: () => () => {} },
     calendar: fakeCalendar,

@@ -1,3 +1,4 @@
+import { alertPermission } from './alertPermission';
 import { backButton } from './backButton';
 import { calendar } from './calendar';
 import { DatePicker } from './DatePicker';
@@ -20,6 +21,7 @@ import { VideoPlayer } from './VideoPlayer';
  */
 export function createNativePlatform({ apiUrl, videoCompressor }) {
   return {
+    alertPermission,
     apiUrl,
     backButton,
     calendar,

@@ -23,7 +23,7 @@ export function createQueryClient() {
         staleTime: STALE_TIME_MS,
         gcTime: GARBAGE_COLLECTION_TIME_MS,
       },
-      mutations: { networkMode: 'always', gcTime: 0 },
+      mutations: { networkMode: 'always', gcTime: GARBAGE_COLLECTION_TIME_MS },
     },
   });
 }

@@ -17,6 +17,9 @@ function convertError(error) {
   if (error.status >= 400 && error.status < 500) {
     return new ApiError(error.status, 'bad_request', error.message);
   }
+  if (error.constraint === 'offers_no_overlap') {
+    return new ApiError(409, 'committed_elsewhere', 'a worker has an overlapping accepted offer');
+  }
   if (error.code === FOREIGN_KEY_VIOLATION) {
     return new ApiError(404, 'not_found', 'a referenced record does not exist');
   }
