@@ -31,15 +31,15 @@ beforeEach(() => server.context.clock.set('2026-08-10T18:00:00Z'));
 
 describe('GET /opportunities/:id/incident/extension', () => {
   it.each([
-    ['2026-08-20', [{ name: 'RED-CARD', expiresOn: '2026-08-20' }]],
+    ['2026-08-20', [{ code: 'certification_expiring', name: 'RED-CARD', expiresOn: '2026-08-20' }]],
     ['2026-08-21', []],
-  ])('for a red card that expires on %s lists %j', async (expiresOn, unmetRequirements) => {
+  ])('for a red card that expires on %s lists %j', async (expiresOn, reasons) => {
     const incident = await createEndingIncident({ requiredCerts: ['Red card'] });
     await createCertification(await createCrewMember(incident), 'Red card', { expiresOn });
 
     const { body } = await previewExtension(incident).expect(200);
 
-    expect(body.members).toMatchObject([{ unmetRequirements }]);
+    expect(body.members).toMatchObject([{ reasons }]);
   });
 
   it('requires the certification of the position', async () => {
@@ -51,16 +51,16 @@ describe('GET /opportunities/:id/incident/extension', () => {
   });
 
   it.each([
-    ['2026-08-21T01:00:00Z', true],
-    [EXTENDED_END, false],
-  ])('for an assignment from %s reports an overlap: %s', async (startsAt, isCommittedElsewhere) => {
+    ['2026-08-21T01:00:00Z', [{ code: 'committed_elsewhere' }]],
+    [EXTENDED_END, []],
+  ])('for an assignment from %s lists %j', async (startsAt, reasons) => {
     const incident = await createEndingIncident();
     const member = await createCrewMember(incident);
     await createAssignment(await createOtherIncident(member, startsAt), member);
 
     const { body } = await previewExtension(incident);
 
-    expect(body.members).toMatchObject([{ isCommittedElsewhere, canStay: !isCommittedElsewhere }]);
+    expect(body.members).toMatchObject([{ reasons }]);
   });
 });
 

@@ -40,7 +40,6 @@ export const gear = {
     },
     item: {
       title: 'Gear item',
-      holder: 'Has this item',
       unreturned:
         'The member who had this item deleted their account. Take it back if it turns up, or retire it.',
       history: 'History',
@@ -147,7 +146,6 @@ export const gear = {
     },
     item: {
       title: 'Artículo',
-      holder: 'Tiene este artículo',
       unreturned:
         'Quien tenía este artículo eliminó su cuenta. Recíbelo si aparece, o dalo de baja.',
       history: 'Historial',

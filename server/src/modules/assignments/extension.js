@@ -1,12 +1,12 @@
 import { compact, groupBy, partition } from 'lodash-es';
 import { ApiError } from '../../http/ApiError.js';
-import { findUnmetRequirements } from '../catalog/matching.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { cancelConflictingOffers } from '../offers/cancelOffers.js';
+import { evaluateEligibility } from '../offers/eligibility.js';
 import { lockOffers } from '../offers/lockOffers.js';
 import { notifyOfferHolders } from '../offers/notifyOfferHolders.js';
 import { getAdministeredOpportunity } from '../opportunities/access.js';
-import { getLocalDate } from '../opportunities/dates.js';
+import { getDateRange, getLocalDate } from '../opportunities/dates.js';
 import { selectUserSummary } from '../users/summary.js';
 import { getIncidentTitle } from './incidentHeading.js';
 import { requireActiveAssignments } from './requireActiveAssignments.js';
@@ -40,7 +40,7 @@ async function evaluateExtension(context, opportunity, endsAt) {
            select from offers other
            where other.user_id = offers.user_id and other.status = 'accepted'
              and tstzrange(other.starts_at, other.ends_at) && tstzrange(offers.ends_at, ?)
-         ) as is_committed_elsewhere`,
+         ) as is_committed`,
         [endsAt],
       ),
     );
@@ -49,16 +49,18 @@ async function evaluateExtension(context, opportunity, endsAt) {
     .whereIn('userId', userIds)
     .select('userId', 'matchKeys', 'expiresOn');
   const certificationsByUserId = groupBy(certifications, 'userId');
-  const lastDate = getLocalDate(endsAt, opportunity.timeZone);
+  const dateRange = getDateRange({ ...opportunity, endsAt });
 
-  return assignments.map((assignment) => {
-    const unmetRequirements = findUnmetRequirements(
-      certificationsByUserId[assignment.user.id] ?? [],
-      compact([...opportunity.requiredCerts, assignment.positionCode]),
-      lastDate,
+  return assignments.map(({ isCommitted, ...assignment }) => {
+    const { eligible, reasons } = evaluateEligibility(
+      { isCommitted, certifications: certificationsByUserId[assignment.user.id] ?? [] },
+      {
+        ...dateRange,
+        requiredCerts: opportunity.requiredCerts,
+        positionCodes: compact([assignment.positionCode]),
+      },
     );
-    const canStay = unmetRequirements.length === 0 && !assignment.isCommittedElsewhere;
-    return { ...assignment, unmetRequirements, canStay };
+    return { ...assignment, canStay: eligible, reasons };
   });
 }
 

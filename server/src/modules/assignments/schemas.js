@@ -4,7 +4,6 @@ import {
   clientRequestIdSchema,
   createPageQuerySchema,
   createTextSchema,
-  dateSchema,
   idSchema,
   phoneSchema,
   timestampInputSchema,
@@ -14,6 +13,7 @@ import { emergencyContactSchema } from '../accounts/schemas.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
 import { certificationSchema } from '../certifications/schemas.js';
 import { companySummarySchema } from '../companies/summary.js';
+import { ineligibilityReasonSchema } from '../offers/schemas.js';
 import { opportunitySchema, statusSchema } from '../opportunities/schemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
@@ -137,10 +137,7 @@ export const extensionPreviewSchema = z
         positionCode: allowNull(positionCodeSchema),
         endsAt: timestampSchema.describe('The end before the extension'),
         canStay: z.boolean(),
-        isCommittedElsewhere: z.boolean(),
-        unmetRequirements: z.array(
-          z.strictObject({ name: z.string(), expiresOn: dateSchema.nullable() }),
-        ),
+        reasons: z.array(ineligibilityReasonSchema),
       }),
     ),
   })
