@@ -3,6 +3,7 @@ import { useApiMutation } from '../hooks/useApiMutation';
 import { useApiList, useApiQuery } from '../hooks/useApiQuery';
 import { createCrew, deleteCrew, getCrew, listCrews, updateCrew } from '../services/crewService';
 import { getToday } from '../utils/dates';
+import { getPhoneTimeZone } from '../utils/getPhoneTimeZone';
 
 // `dates` is `{ firstDate, lastDate }`, or undefined for a standard assignment that starts today.
 export const crewKeys = {
@@ -11,8 +12,7 @@ export const crewKeys = {
 };
 
 function buildDateParams(dates) {
-  const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
-  return { firstDate: getToday(), ...dates, timeZone };
+  return { firstDate: getToday(), ...dates, timeZone: getPhoneTimeZone() };
 }
 
 export function useCrews(companyId, dates) {

@@ -1,7 +1,3 @@
-export function countOpenings(positions) {
-  return positions.reduce((total, { count }) => total + count, 0);
-}
-
 /** '1 CRWB, 3 FFT1, 16 FFT2' */
 export function formatPositions(positions) {
   return positions.map(({ code, count }) => `${count} ${code}`).join(', ');

@@ -46,7 +46,7 @@ export function CrewList({ companyId, header }) {
           icon="people"
           title={t('crews.emptyTitle')}
           message={t('crews.emptyMessage')}
-          actions={[newCrewAction]}
+          actions={[{ ...newCrewAction, variant: 'secondary' }]}
         />
       }
     />

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
+  Button,
   Card,
   Column,
   Icon,
@@ -13,6 +14,7 @@ import {
   Touchable,
 } from '../../../components';
 import { SPACING } from '../../../constants/tokens';
+import { setPreferences, usePreferenceStore } from '../../../store/preferenceStore';
 
 function ChecklistStep({ step: { code, isDone }, action: { icon, onPress } }) {
   const { t } = useTranslation('readiness');
@@ -38,14 +40,16 @@ function ChecklistStep({ step: { code, isDone }, action: { icon, onPress } }) {
 }
 
 /**
- * Shows the next step and expands to all of them. It renders nothing once every step is done.
+ * Shows the next step and expands to all of them. It renders nothing once every step is done,
+ * or once it was hidden for `ownerId`, the user or company that it belongs to.
  * @param {{ actions: Record<string, { icon: string, onPress?: () => void }> }} props By step code.
  */
-export function Checklist({ title, steps = [], actions }) {
+export function Checklist({ ownerId, title, steps = [], actions }) {
   const { t } = useTranslation('readiness');
   const [isExpanded, setIsExpanded] = useState(false);
+  const hiddenIds = usePreferenceStore((state) => state.hiddenChecklistIds);
   const openSteps = steps.filter(({ isDone }) => !isDone);
-  if (openSteps.length === 0) return null;
+  if (openSteps.length === 0 || hiddenIds.includes(ownerId)) return null;
 
   const doneCount = steps.length - openSteps.length;
   const progress = t('checklist.progress', { doneCount, stepCount: steps.length });
@@ -73,6 +77,13 @@ export function Checklist({ title, steps = [], actions }) {
       {(isExpanded ? steps : openSteps.slice(0, 1)).map((step) => (
         <ChecklistStep key={step.code} step={step} action={actions[step.code]} />
       ))}
+      {isExpanded ? (
+        <Button
+          variant="link"
+          label={t('checklist.hide')}
+          onPress={() => setPreferences({ hiddenChecklistIds: [...hiddenIds, ownerId] })}
+        />
+      ) : null}
     </Card>
   );
 }

@@ -19,5 +19,12 @@ export function CompanyChecklist({ companyId }) {
     opportunity: createAction('megaphone-outline', SCREENS.OPPORTUNITY_EDIT),
     page: createAction('images-outline', SCREENS.COMPANY),
   };
-  return <Checklist title={t('checklist.companyTitle')} steps={data?.steps} actions={actions} />;
+  return (
+    <Checklist
+      ownerId={companyId}
+      title={t('checklist.companyTitle')}
+      steps={data?.steps}
+      actions={actions}
+    />
+  );
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { SCREENS } from '../../../constants/screens';
+import { useAccount } from '../../../queries/accountQueries';
 import { useWorkerChecklist } from '../../../queries/readinessQueries';
 import { Checklist } from './Checklist';
 
@@ -8,6 +9,7 @@ import { Checklist } from './Checklist';
 export function WorkerChecklist() {
   const { t } = useTranslation('readiness');
   const { navigate } = useNavigation();
+  const account = useAccount();
   const { data } = useWorkerChecklist();
 
   const actions = {
@@ -23,5 +25,12 @@ export function WorkerChecklist() {
       onPress: () => navigate(SCREENS.NOTIFICATION_SETTINGS),
     },
   };
-  return <Checklist title={t('checklist.workerTitle')} steps={data?.steps} actions={actions} />;
+  return (
+    <Checklist
+      ownerId={account.id}
+      title={t('checklist.workerTitle')}
+      steps={data?.steps}
+      actions={actions}
+    />
+  );
 }

@@ -1,0 +1,41 @@
+import { screen, userEvent } from '@testing-library/react-native';
+import { renderScreen } from '../../../../test/support/renderScreen';
+import { SCREENS } from '../../../constants/screens';
+import { WorkerChecklist } from '../components/WorkerChecklist';
+
+const TITLE = 'Get ready for offers';
+
+function renderChecklist(isDoneByCode) {
+  const steps = Object.entries(isDoneByCode).map(([code, isDone]) => ({ code, isDone }));
+  return renderScreen(WorkerChecklist, { responses: { 'GET /me/checklist': { steps } } });
+}
+
+describe('WorkerChecklist', () => {
+  it('opens the next step that is not done', async () => {
+    const { getCurrentRoute } = await renderChecklist({ position: true, redCard: false });
+
+    await userEvent.press(await screen.findByText('Add your red card'));
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: SCREENS.CERTIFICATION_EDIT,
+      params: { code: 'RED-CARD' },
+    });
+  });
+
+  it('expands to all steps', async () => {
+    await renderChecklist({ position: false, roster: false });
+
+    await userEvent.press(await screen.findByText(TITLE));
+
+    expect(screen.getByText('Join a roster')).toBeOnTheScreen();
+  });
+
+  it('can be hidden before it is complete', async () => {
+    await renderChecklist({ position: false });
+    await userEvent.press(await screen.findByText(TITLE));
+
+    await userEvent.press(screen.getByText('Hide this list'));
+
+    expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,3 @@
+export function getPhoneTimeZone() {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
