@@ -46,10 +46,10 @@ describe('GET /companies/:id/roster', () => {
     expect(await listNames(company, { cursor: body.nextCursor })).toEqual(['Zoe']);
   });
 
-  it('searches names without accents', async () => {
+  it('searches the words of a name without accents', async () => {
     const { company } = await createRoster(['José Muñoz', 'Tom Becker']);
 
-    expect(await listNames(company, { search: 'munoz' })).toEqual(['José Muñoz']);
+    expect(await listNames(company, { search: 'munoz jose' })).toEqual(['José Muñoz']);
   });
 
   it('does not search an address that the company may not see', async () => {

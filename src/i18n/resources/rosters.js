@@ -124,8 +124,8 @@ export const rosters = {
       },
     },
     removal: {
-      gearWarning_one: 'They still have 1 item of your gear: {{gearNames}}.',
-      gearWarning_other: 'They still have {{count}} items of your gear: {{gearNames}}.',
+      gearWarning_one: 'They still have 1 item of your gear:\n{{gearNames}}',
+      gearWarning_other: 'They still have {{count}} items of your gear:\n{{gearNames}}',
       active: {
         action: 'Remove member',
         title: 'Remove {{name}}?',
@@ -277,8 +277,8 @@ export const rosters = {
       },
     },
     removal: {
-      gearWarning_one: 'Aún tiene 1 artículo de tu equipo: {{gearNames}}.',
-      gearWarning_other: 'Aún tiene {{count}} artículos de tu equipo: {{gearNames}}.',
+      gearWarning_one: 'Aún tiene 1 artículo de tu equipo:\n{{gearNames}}',
+      gearWarning_other: 'Aún tiene {{count}} artículos de tu equipo:\n{{gearNames}}',
       active: {
         action: 'Dar de baja',
         title: '¿Dar de baja a {{name}}?',

@@ -13,12 +13,12 @@ function ActiveMemberDetails({ member }) {
   const { t } = useTranslation('rosters');
   return (
     <>
-      <MemberCertifications companyId={member.companyId} userId={member.userId} />
       {member.calendar ? (
         <Section icon="calendar-outline" title={t('calendar.title')}>
           <AvailabilityCalendar calendar={member.calendar} />
         </Section>
       ) : null}
+      <MemberCertifications companyId={member.companyId} userId={member.userId} />
       {member.issuedGear ? <RemoveMemberButton member={member} /> : null}
     </>
   );

@@ -17,6 +17,7 @@ import {
 } from './rosterQuery.js';
 
 const CURRENT_STATUSES = ['active', 'invited'];
+const MAX_SEARCH_WORD_COUNT = 8;
 const POSITION_CODES = new Set(positionCodeSchema.options);
 
 function resolveRange(clock, { from, to } = {}) {
@@ -67,8 +68,8 @@ function applyFilters(database, query, { search, status, certification }, range)
   if (status) {
     query.whereIn('memberships.status', status === 'current' ? CURRENT_STATUSES : [status]);
   }
-  if (search) {
-    const pattern = buildContainsPattern(search);
+  for (const word of search ? search.split(/\s+/, MAX_SEARCH_WORD_COUNT) : []) {
+    const pattern = buildContainsPattern(word);
     query.whereRaw(`(? like fold_text(?) or ${EMAIL_SQL} ilike ?)`, [
       buildFoldedName(database),
       pattern,

@@ -7,6 +7,11 @@ export const EMAIL_SQL = `(case when memberships.status = 'active' then users.em
 
 const NAME_SQL = `coalesce(nullif(users.display_name, ''), memberships.invited_name, ${EMAIL_SQL}, '')`;
 
+// The limit forces one primary key lookup per member. With a plain join, PostgreSQL scans every
+// user for a large roster.
+const USER_JOIN_SQL = `left join lateral (
+  select * from users where users.id = memberships.user_id limit 1) users on true`;
+
 export function selectWhenActive(database, column) {
   return database.raw(`case when memberships.status = 'active' then ?? end`, [column]);
 }
@@ -14,7 +19,7 @@ export function selectWhenActive(database, column) {
 /** Builds a query for the memberships of `companyId`, limited to what that company may see. */
 export function queryRosterMembers(database, companyId) {
   return database('memberships')
-    .leftJoin('users', 'users.id', 'memberships.userId')
+    .joinRaw(USER_JOIN_SQL)
     .where('memberships.companyId', companyId)
     .select(
       'memberships.id',

@@ -18,6 +18,8 @@ function renderRoster(members, joinRequestCount = 0) {
 it("requests the current members for the phone's date", async () => {
   const { listRequests } = await renderRoster([]);
 
+  await screen.findByText('Nobody on the roster yet');
+
   expect(listRequests(ROSTER_ROUTE)[0].params).toMatchObject({
     status: 'current',
     from: getToday(),

@@ -21,7 +21,7 @@ it('warns of gear still out before a removal', async () => {
 
   await pressButton('Remove member');
 
-  expect(screen.getByText(/still have 1 item of your gear: Fire shelter/)).toBeOnTheScreen();
+  expect(screen.getByText(/still have 1 item of your gear: • Fire shelter/)).toBeOnTheScreen();
 });
 
 it('removes nobody when the dialog is dismissed', async () => {

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { MembershipScreen } from '../MembershipScreen';
@@ -16,7 +16,7 @@ it('saves a toggled position beside the earlier ones', async () => {
     buildMembership({ positionsOfInterest: ['EMTF'] }),
   ]);
 
-  fireEvent(await screen.findByLabelText('Crew Boss'), 'valueChange', true);
+  await userEvent.press(await screen.findByRole('switch', { name: /Crew Boss/ }));
   await userEvent.press(screen.getByRole('button', { name: 'Save' }));
 
   expect(listRequests('PATCH /memberships/membership-1')).toMatchObject([

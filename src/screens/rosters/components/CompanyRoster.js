@@ -29,6 +29,8 @@ export function CompanyRoster({ company }) {
   const search = useDebouncedValue(searchText?.trim() || undefined);
   const query = useRoster(companyId, { ...filters, search });
   const isSearching = searchText !== null;
+  const isFiltered =
+    Boolean(search || filters.certification) || filters.status !== DEFAULT_FILTERS.status;
   // Loaded here so that New callout opens without waiting for the network.
   useCalloutSetup(companyId);
 
@@ -89,9 +91,7 @@ export function CompanyRoster({ company }) {
           companyId={companyId}
           query={query}
           header={memberHeader}
-          isFiltered={
-            Boolean(search || filters.certification) || filters.status !== DEFAULT_FILTERS.status
-          }
+          isFiltered={isFiltered}
           onShowRequests={() => setFilters({ status: 'requested' })}
           onClearFilters={clearFilters}
         />

@@ -18,7 +18,7 @@ export function RemoveMemberButton({ member, ...buttonProps }) {
   });
 
   async function confirmRemoval() {
-    const gearNames = issuedGear.map(({ name }) => name).join(', ');
+    const gearNames = issuedGear.map(({ name }) => `• ${name}`).join('\n');
     const gearWarning =
       gearNames && t('removal.gearWarning', { count: issuedGear.length, gearNames });
     const isConfirmed = await confirmAction({

@@ -44,12 +44,8 @@ export function MemberContacts({ member }) {
       {email ? <ListRow title={email} subtitle={t('member.email')} /> : null}
       {emergencyContact ? (
         <ListRow
-          title={emergencyContact.name}
-          subtitle={joinDetails(
-            t('member.emergencyContact'),
-            emergencyContact.relationship,
-            emergencyContact.phone,
-          )}
+          title={emergencyContact.phone}
+          subtitle={`${t('member.emergencyContact')}\n${joinDetails(emergencyContact.name, emergencyContact.relationship)}`}
           action={
             <IconButton
               isOutlined

@@ -34,6 +34,7 @@ export function MemberList({
         actions: [
           {
             label: t('company.addPeople'),
+            variant: 'secondary',
             onPress: () => navigation.navigate(SCREENS.INVITE, { companyId }),
           },
         ],

@@ -67,8 +67,8 @@ export function WorkerRosters() {
         footer={
           query.data ? (
             <>
-              <AvailabilitySection />
               <WorkerChecklist />
+              <AvailabilitySection />
               <HeldGearRow />
             </>
           ) : null
