@@ -97,7 +97,12 @@ export function useDeleteCompany(companyId, options) {
 /** Returns `addMedia(fileKey)`, the last step of an upload, which shows the failure and retries. */
 export function useAddCompanyMedia(companyId) {
   const queryClient = useQueryClient();
-  return async (fileKey) => storeCompany(queryClient, await addCompanyMedia(companyId, fileKey));
+  return async (fileKey) => {
+    const company = await addCompanyMedia(companyId, fileKey);
+    // Returning from the picker starts a refetch, whose response would lack the new item.
+    await queryClient.cancelQueries({ queryKey: companyKeys.detail(companyId), exact: true });
+    storeCompany(queryClient, company);
+  };
 }
 
 export function useRemoveCompanyMedia(companyId, options) {

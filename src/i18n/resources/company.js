@@ -39,6 +39,7 @@ export const company = {
       you: '{{name}} (you)',
       unnamed: 'New account',
       manage: 'Manage {{name}}',
+      leaving: 'Moving on',
       soleTitle: "You're the only admin",
       soleMessage:
         "Add someone who can send a callout when you're out of range. To hand the company over, add the new owner as an admin first.",
@@ -134,6 +135,7 @@ export const company = {
       you: '{{name}} (tú)',
       unnamed: 'Cuenta nueva',
       manage: 'Opciones de {{name}}',
+      leaving: 'Si te vas',
       soleTitle: 'Solo tú administras esta empresa',
       soleMessage:
         'Agrega a alguien que pueda enviar una convocatoria cuando no tengas señal. Para traspasar la empresa, primero agrega al nuevo propietario como administrador.',

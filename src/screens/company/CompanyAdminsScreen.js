@@ -9,6 +9,7 @@ import {
   QueryList,
   Row,
   Screen,
+  Section,
   Text,
 } from '../../components';
 import { useAccount } from '../../queries/accountQueries';
@@ -66,7 +67,12 @@ export function CompanyAdminsScreen({ route }) {
         keyExtractor={getAdminKey}
         header={company ? <AdminsHeader company={company} /> : null}
         renderItem={(admin) => (
-          <AdminRow admin={admin} company={company} isViewer={admin.userId === account.id} />
+          <AdminRow
+            key={admin.userId}
+            admin={admin}
+            company={company}
+            isViewer={admin.userId === account.id}
+          />
         )}
         footer={
           isLoaded ? (
@@ -74,7 +80,9 @@ export function CompanyAdminsScreen({ route }) {
               {isOwner && admins.length === 1 ? (
                 <Notice title={t('admins.soleTitle')} message={t('admins.soleMessage')} />
               ) : null}
-              <LeaveCompanyRow company={company} />
+              <Section icon="warning-outline" title={t('admins.leaving')}>
+                <LeaveCompanyRow company={company} />
+              </Section>
             </>
           ) : null
         }

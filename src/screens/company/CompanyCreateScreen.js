@@ -54,21 +54,22 @@ export function CompanyCreateScreen() {
       }
     >
       <ScrollBody gap="lg">
-        <CompanyFields control={form.control} onBusyChange={setIsUploading} />
-        {initialAccount.displayName ? null : (
-          <FormField
-            control={form.control}
-            name="displayName"
-            rules={getFieldRules('updateAccount', 'displayName')}
-            label={t('fields.ownName')}
-            hint={t('fields.ownNameHint')}
-            icon="person-outline"
-            autoCapitalize="words"
-            autoComplete="name"
-            autoCorrect={false}
-            enterKeyHint="done"
-          />
-        )}
+        <CompanyFields control={form.control} onBusyChange={setIsUploading}>
+          {initialAccount.displayName ? null : (
+            <FormField
+              control={form.control}
+              name="displayName"
+              rules={getFieldRules('updateAccount', 'displayName')}
+              label={t('fields.ownName')}
+              hint={t('fields.ownNameHint')}
+              icon="person-outline"
+              autoCapitalize="words"
+              autoComplete="name"
+              autoCorrect={false}
+              enterKeyHint="done"
+            />
+          )}
+        </CompanyFields>
       </ScrollBody>
     </Screen>
   );

@@ -18,8 +18,8 @@ function TypeField({ label, value, onChange }) {
   );
 }
 
-/** The inputs for `logoKey`, `name`, `type`, `region` and `description`. */
-export function CompanyFields({ control, onBusyChange }) {
+/** The inputs for `logoKey`, `name`, `type`, `region` and, after `children`, `description`. */
+export function CompanyFields({ control, onBusyChange, children }) {
   const { t } = useTranslation('company');
   const { formatRegion } = useFormat();
   const name = useWatch({ control, name: 'name' });
@@ -55,6 +55,7 @@ export function CompanyFields({ control, onBusyChange }) {
         icon="map-outline"
         options={REGIONS.map(({ code }) => ({ value: code, label: formatRegion(code) }))}
       />
+      {children}
       <FormField
         control={control}
         name="description"

@@ -1,12 +1,9 @@
-import { useTranslation } from 'react-i18next';
-import { Avatar, Column, Hero, Row, Text } from '../../../components';
+import { Avatar, Column, Hero, IconText, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../utils/text';
 
 const LOGO_SIZE = 72;
 
 export function CompanyHero({ company }) {
-  const { t } = useTranslation('company');
   const { formatRegion } = useFormat();
   return (
     <Hero>
@@ -16,9 +13,9 @@ export function CompanyHero({ company }) {
           <Text role="heading" variant="heading" color="onHeader">
             {company.name}
           </Text>
-          <Text variant="secondary" color="onHeaderSecondary">
-            {joinDetails(t(`type.${company.type}`), formatRegion(company.region))}
-          </Text>
+          <IconText icon="map-outline" color="onHeaderSecondary">
+            {formatRegion(company.region)}
+          </IconText>
         </Column>
       </Row>
     </Hero>

@@ -58,5 +58,7 @@ export function stubAdapters(pickResult) {
 
 export async function pressButton(name) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => {
+    fireEvent.press(button);
+  });
 }
