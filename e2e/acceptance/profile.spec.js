@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns';
 import { getLocalDate } from '../../server/src/modules/opportunities/dates.js';
-import { createPdf } from '../../server/test/files/fixtures.js';
+import { createImage, createPdf, uploadTestFile } from '../../server/test/files/fixtures.js';
 import { fillField, getText, openLink, pickDate, pressButton } from '../support/actions.js';
 import { chooseFiles } from '../support/chooseFiles.js';
 import { expect, test } from '../support/fixtures.js';
@@ -78,4 +78,46 @@ test('a crew boss adds the lower positions with one tap', async ({ server, openA
   await pressButton(page, 'Save');
 
   await expect(getText(page, '· Apr 1, 2030')).toHaveText([/^CRWB/, /^FFT1/, /^FFT2/]);
+});
+
+test('renewing a certification moves its expiry', async ({ server, openApp }) => {
+  const worker = await server.createUser();
+  await server.createCertification(worker, 'RED-CARD', { expiresOn: '2021-04-01' });
+  const page = await openOwnProfile(openApp, worker);
+
+  await page.getByRole('button', { name: 'Red card Apr 1, 2021' }).click();
+  await pickDate(page, 'Issue date', '2025-04-01');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByRole('button', { name: 'Red card Apr 1, 2026' })).toBeVisible();
+});
+
+test('a deleted evaluation leaves the profile', async ({ server, openApp }) => {
+  const worker = await server.createUser();
+  const fileKey = await uploadTestFile(worker, 'document');
+  await worker.api.post('/me/evaluations', { title: 'Review', evaluatedOn: '2025-07-18', fileKey });
+  const page = await openOwnProfile(openApp, worker);
+
+  await pressButton(page, 'Delete Review');
+  await pressButton(page, 'Delete');
+
+  await expect(getText(page, 'Upload an evaluation')).toBeVisible();
+});
+
+test('a chosen photo is saved with the profile', async ({ server, openApp }) => {
+  const worker = await server.createUser();
+  const page = await openOwnProfile(openApp, worker);
+  const buffer = await createImage().jpeg().toBuffer();
+
+  await pressButton(page, 'Edit profile');
+  await pressButton(page, 'Add photo');
+  await chooseFiles(page, 'Choose from library', {
+    name: 'me.jpg',
+    mimeType: 'image/jpeg',
+    buffer,
+  });
+  await expect(getText(page, 'Change photo')).toBeVisible();
+  await pressButton(page, 'Save');
+
+  await expect.poll(async () => (await worker.api.get('/me')).body.photoKey).not.toBeNull();
 });

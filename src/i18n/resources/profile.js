@@ -150,7 +150,7 @@ export const profile = {
       noOwnEvaluations: 'Sube una evaluación',
       noOwnEvaluationsMessage: 'Muestra cómo te fue en asignaciones anteriores.',
       noEvaluations: 'No ha subido evaluaciones',
-      ownPrivacy: 'Solo las ven tú y los administradores de las empresas en cuya plantilla estás.',
+      ownPrivacy: 'Solo tú y los administradores de tus plantillas pueden verlas.',
       adminPrivacy: 'Puedes verlas mientras esta persona esté activa en tu plantilla.',
     },
     edit: {
@@ -212,8 +212,7 @@ export const profile = {
       suggestedExpiry: 'Es una sugerencia. Compárala con tu tarjeta.',
       expiryBeforeIssue: 'Elige una fecha igual o posterior a la de emisión.',
       card: 'Tarjeta o certificado',
-      cardPrivacy:
-        'Solo pueden abrirla tú y los administradores de las empresas en cuya plantilla estás.',
+      cardPrivacy: 'Solo tú y los administradores de tus plantillas pueden abrirla.',
       cardAttached: 'Adjunta',
       verifiedBy: 'Verificada por {{companyNames}}',
       verifiedMessage: 'Si cambias algo, tendrán que verificarla de nuevo.',
@@ -231,7 +230,7 @@ export const profile = {
       file: 'Archivo de la evaluación',
       fileRequired: 'Agrega una foto o un PDF de la evaluación.',
       title: 'Título',
-      titlePlaceholder: 'Evaluación del incendio Cedar Butte',
+      titlePlaceholder: 'Incendio Cedar Butte',
       date: 'Fecha de la evaluación',
       saved: 'Evaluación guardada',
       pdf: 'PDF',
@@ -245,7 +244,7 @@ export const profile = {
       title: 'Contacto de emergencia',
       heading: '¿A quién debe llamar tu cuadrilla?',
       message:
-        'Esta persona aparece en el manifiesto de la cuadrilla. Solo la ven tú y los administradores de las empresas en cuya plantilla estás.',
+        'Esta persona aparece en el manifiesto de la cuadrilla. Solo tú y los administradores de tus plantillas pueden ver sus datos.',
       name: 'Nombre',
       relationship: 'Parentesco',
       relationshipPlaceholder: 'Pareja, madre, amigo',
