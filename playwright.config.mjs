@@ -26,6 +26,7 @@ export default defineConfig({
   projects: [
     { name: 'acceptance', testDir: 'e2e/acceptance' },
     { name: 'screenshots', testDir: 'e2e/screenshots', timeout: 300_000 },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks', timeout: 300_000 },
   ],
   use: {
     baseURL: appUrl ?? `http://127.0.0.1:${APP_PORT}`,

@@ -24,7 +24,7 @@ export const test = baseTest.extend({
     const contexts = [];
     const pageErrors = [];
 
-    await use(async (user, contextOptions) => {
+    await use(async (user, { safeAreaInsets, ...contextOptions } = {}) => {
       const context = await browser.newContext({ reducedMotion: 'reduce', ...contextOptions });
       contexts.push(context);
       const session = user && { token: user.token, userId: user.id };
@@ -33,6 +33,10 @@ export const test = baseTest.extend({
       await context.routeWebSocket(/.*/, () => {});
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.message));
+      if (safeAreaInsets) {
+        const devtools = await context.newCDPSession(page);
+        await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: safeAreaInsets });
+      }
       await page.goto('/');
       await page.getByRole('heading').first().waitFor({ timeout: 60_000 });
       return page;

@@ -5,9 +5,13 @@ const LONG_PERSON_NAME = 'María Guadalupe Villaseñor-Etxeberria';
 const LONG_COMPANY_NAME = 'Cascade and High Desert Wildland Services';
 
 const VARIANTS = {
-  light: { colorScheme: 'light' },
-  dark: { colorScheme: 'dark' },
-  narrow: { colorScheme: 'light', viewport: { width: 320, height: 640 } },
+  light: { colorScheme: 'light', safeAreaInsets: { top: 44, bottom: 24 } },
+  dark: { colorScheme: 'dark', safeAreaInsets: { top: 44, bottom: 24 } },
+  narrow: {
+    colorScheme: 'light',
+    viewport: { width: 320, height: 640 },
+    safeAreaInsets: { top: 20 },
+  },
 };
 
 async function applyLongSpanishText({ database }) {

@@ -41,7 +41,7 @@ export function Avatar({ user, company, size = 44 }) {
           {initials}
         </Text>
       ) : (
-        <Icon name="person" size={size / 2} color="onPrimary" />
+        <Icon name={company ? 'business' : 'person'} size={size / 2} color="onPrimary" />
       )}
       {fileKey ? (
         <RemoteImage fileKey={fileKey} isThumbnail style={StyleSheet.absoluteFill} />

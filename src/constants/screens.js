@@ -6,7 +6,7 @@ export const SCREENS = {
   ROLE_SETUP: 'RoleSetup',
   HOME: 'Home',
   PROFILE: 'Profile', // userId
-  PROFILE_EDIT: 'ProfileEdit',
+  PROFILE_EDIT: 'ProfileEdit', // addsWorkerRole?
   CERTIFICATION_EDIT: 'CertificationEdit', // certificationId?, code?
   EVALUATION_UPLOAD: 'EvaluationUpload',
   EMERGENCY_CONTACT: 'EmergencyContact',

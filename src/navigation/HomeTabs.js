@@ -21,14 +21,10 @@ export function HomeTabs() {
         tabBar={(props) => <TabBar {...props} />}
       >
         {Object.values(TABS).map((name) => (
-          <Tabs.Screen key={name} name={name} component={SCREEN_COMPONENTS[name] ?? Pending} />
+          <Tabs.Screen key={name} name={name} component={SCREEN_COMPONENTS[name]} />
         ))}
       </Tabs.Navigator>
       <SignedInEffects role={getRole(account)} />
     </>
   );
-}
-
-function Pending() {
-  return null;
 }

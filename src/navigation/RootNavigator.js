@@ -43,14 +43,10 @@ function renderScreens(role) {
         key={name}
         name={name}
         navigationKey={navigationKey}
-        component={STACK_COMPONENTS[name] ?? Pending}
+        component={STACK_COMPONENTS[name]}
         initialParams={{}}
       />
     ));
-}
-
-function Pending() {
-  return null;
 }
 
 export function RootNavigator() {

@@ -1267,7 +1267,7 @@ export interface paths {
             path?: never;
             cookie?: never;
         };
-        /** List the opportunities whose crew is out or about to report */
+        /** List the callouts that are filling and the crews that are out or about to report */
         get: operations["listActiveIncidents"];
         put?: never;
         post?: never;
@@ -2288,6 +2288,7 @@ export interface components {
             offerWindowMinutes: number | null;
             company: components["schemas"]["CompanySummary"];
             openingCount: number;
+            requirementNames: string[];
             isAdmin: boolean;
             pendingApplicationCount: number | null;
             qualification: components["schemas"]["Qualification"];
@@ -2819,6 +2820,8 @@ export interface components {
             reportTimeZone: string;
             company: components["schemas"]["CompanySummary"];
             opportunity: components["schemas"]["Opportunity"];
+            /** @description The worker's own, to show at check-in */
+            certifications: components["schemas"]["Certification"][];
             contact: components["schemas"]["IncidentContact"] | null;
             crewMates: {
                 user: components["schemas"]["UserSummary"];
@@ -2855,6 +2858,9 @@ export interface components {
             startsAt: string;
             /** Format: date-time */
             endsAt: string;
+            /** @enum {string} */
+            status: "draft" | "open" | "filled" | "closed";
+            positionsNeeded: number;
             assignedCount: number;
             checkedInCount: number;
         };
@@ -2875,6 +2881,9 @@ export interface components {
             startsAt: string;
             /** Format: date-time */
             endsAt: string;
+            /** @enum {string} */
+            status: "draft" | "open" | "filled" | "closed";
+            positionsNeeded: number;
             assignedCount: number;
             checkedInCount: number;
             opportunity: components["schemas"]["Opportunity"];
@@ -2920,12 +2929,7 @@ export interface components {
                  */
                 endsAt: string;
                 canStay: boolean;
-                isCommittedElsewhere: boolean;
-                unmetRequirements: {
-                    name: string;
-                    /** Format: date */
-                    expiresOn: string | null;
-                }[];
+                reasons: components["schemas"]["IneligibilityReason"][];
             }[];
         };
         Manifest: {
@@ -3130,6 +3134,7 @@ export interface operations {
                 "application/json": {
                     /** Format: email */
                     email: string;
+                    /** Format: password */
                     password: string;
                     /** @enum {string} */
                     language?: "en" | "es";
@@ -3169,6 +3174,7 @@ export interface operations {
                 "application/json": {
                     /** Format: email */
                     email: string;
+                    /** Format: password */
                     password: string;
                 };
             };
@@ -3268,6 +3274,7 @@ export interface operations {
                     /** Format: email */
                     email: string;
                     code: string;
+                    /** Format: password */
                     password: string;
                 };
             };
@@ -3303,7 +3310,9 @@ export interface operations {
         requestBody?: {
             content: {
                 "application/json": {
+                    /** Format: password */
                     currentPassword: string;
+                    /** Format: password */
                     newPassword: string;
                 };
             };
@@ -4256,8 +4265,6 @@ export interface operations {
             content: {
                 "application/json": {
                     sharePhone?: boolean;
-                    /** @description Replaces the profile's phone number */
-                    phone?: string;
                 };
             };
         };
@@ -4386,8 +4393,6 @@ export interface operations {
             content: {
                 "application/json": {
                     sharePhone?: boolean;
-                    /** @description Replaces the profile's phone number */
-                    phone?: string;
                     positionsOfInterest?: components["schemas"]["PositionCode"][];
                 };
             };
@@ -4580,10 +4585,7 @@ export interface operations {
         };
         requestBody?: {
             content: {
-                "multipart/form-data": {
-                    /** Format: binary */
-                    file: string;
-                };
+                "text/csv": string;
                 "application/json": {
                     text?: string;
                 };
@@ -4777,8 +4779,6 @@ export interface operations {
                 "application/json": {
                     code: string;
                     sharePhone?: boolean;
-                    /** @description Replaces the profile's phone number */
-                    phone?: string;
                 };
             };
         };
@@ -5685,6 +5685,8 @@ export interface operations {
                         positionCode?: components["schemas"]["PositionCode"] | null;
                     }[];
                     windowMinutes?: number;
+                    /** @description Sets the backfill switch of the opportunity. */
+                    backfill?: boolean;
                 };
             };
         };

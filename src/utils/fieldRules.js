@@ -44,7 +44,8 @@ export function getFieldRules(operationId, fieldPath, { isRequired = true, messa
 
   return {
     validate: (value) => {
-      const text = String(value ?? '').trim();
+      // The server trims every text except a password.
+      const text = limits.format === 'password' ? value : String(value ?? '').trim();
       if (text === '') return isRequired ? i18n.t('validation.required') : true;
       const error = findError(text, limits);
       return error ? (message ?? error) : true;

@@ -4,8 +4,8 @@ import { accountSchema } from '../accounts/schemas.js';
 
 export const RESET_CODE_LENGTH = 8;
 
-const passwordSchema = z.string().min(8).max(128);
-const enteredPasswordSchema = z.string().min(1).max(128);
+const passwordSchema = z.string().min(8).max(128).meta({ format: 'password' });
+const enteredPasswordSchema = z.string().min(1).max(128).meta({ format: 'password' });
 
 export const signUpSchema = z.object({
   email: emailSchema,
