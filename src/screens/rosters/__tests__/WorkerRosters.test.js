@@ -17,6 +17,7 @@ function renderRosters({ memberships = [], calendar, phone = null } = {}) {
     responses: {
       'GET /me/memberships': createPage(memberships),
       'GET /me/availability': buildCalendar(calendar),
+      'PUT /me/availability': buildCalendar(),
     },
   });
 }
@@ -58,6 +59,7 @@ it('marks the tapped date', async () => {
     within(screen.getByLabelText('Set availability')).getByRole('button', { name: 'Tentative' }),
   );
 
+  await screen.findByText('Availability saved');
   expect(listRequests('PUT /me/availability')).toMatchObject([
     { body: { days: [{ date: getToday(), state: 'tentative' }] } },
   ]);
