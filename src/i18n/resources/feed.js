@@ -102,7 +102,7 @@ export const feed = {
       title: '¿Bloquear a {{name}}?',
       message: 'Ninguno verá las publicaciones del otro. Las plantillas y las ofertas no cambian.',
       confirm: 'Bloquear',
-      done: 'Persona bloqueada. Puedes deshacerlo en Usuarios bloqueados.',
+      done: 'Persona bloqueada. Puedes deshacerlo en Yo.',
       listTitle: 'Usuarios bloqueados',
       listNote: 'No ves sus publicaciones y estas personas no ven las tuyas.',
       blockedAge: 'Bloqueo: {{age}}',

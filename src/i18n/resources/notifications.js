@@ -32,21 +32,21 @@ export const notifications = {
       muteOffers: 'Turn off',
     },
     types: {
-      offer: { title: 'Offers', description: 'New, changed and cancelled offers' },
-      assignment: { title: 'Assignments', description: 'Crew messages, new dates and releases' },
-      callout: { title: 'Callouts', description: 'Full crews, withdrawals and unfilled positions' },
-      invite: { title: 'Rosters', description: 'Invites, join requests and their answers' },
-      application: { title: 'Applications', description: 'New applicants and decisions' },
+      offer: { title: 'Offers', description: 'New, changed or cancelled' },
+      assignment: { title: 'Assignments', description: 'Messages and new dates' },
+      callout: { title: 'Callouts', description: 'Full crews and withdrawals' },
+      invite: { title: 'Rosters', description: 'Invites and join requests' },
+      application: { title: 'Applications', description: 'Applicants and decisions' },
       opportunity: {
         title: 'Opportunities',
-        description: 'Jobs, training and events from your companies',
+        description: 'From your companies',
       },
       certification: {
         title: 'Reminders',
-        description: 'Expiring certifications and availability',
+        description: 'Certifications, availability',
       },
       gear: { title: 'Gear', description: 'Issued and overdue items' },
-      account: { title: 'Account', description: 'Changes to your role in a company' },
+      account: { title: 'Account', description: 'Your role in a company' },
     },
   },
   es: {
@@ -55,7 +55,7 @@ export const notifications = {
     unread: 'Sin leer',
     today: 'Hoy',
     earlier: 'Anteriores',
-    emptyTitle: 'Aún no tienes notificaciones',
+    emptyTitle: 'Aún no tienes avisos',
     emptyMessage: 'Aquí verás ofertas, invitaciones y novedades de tus empresas.',
     channels: { urgent: 'Ofertas y asignaciones', default: 'Otras novedades' },
     permission: {
@@ -74,7 +74,7 @@ export const notifications = {
       testSent: 'Alerta de prueba enviada',
       testMuted: 'Activa Ofertas para enviar una prueba.',
       typesTitle: 'Avísame sobre',
-      typesNote: 'Lo que desactives seguirá apareciendo en tu bandeja.',
+      typesNote: 'Lo que desactives seguirá apareciendo en Avisos.',
       limitTitle: 'Cuando Handline está cerrada',
       limitMessage:
         'Las alertas llegan al instante solo con la aplicación abierta. Si está cerrada, tu teléfono revisa de vez en cuando; abre Handline seguido si esperas una convocatoria.',
@@ -83,27 +83,27 @@ export const notifications = {
       muteOffers: 'Desactivar',
     },
     types: {
-      offer: { title: 'Ofertas', description: 'Ofertas nuevas, cambiadas y canceladas' },
+      offer: { title: 'Ofertas', description: 'Nuevas, cambiadas o canceladas' },
       assignment: {
         title: 'Asignaciones',
-        description: 'Mensajes a la cuadrilla, fechas y liberaciones',
+        description: 'Mensajes y cambios de fecha',
       },
       callout: {
         title: 'Convocatorias',
-        description: 'Cuadrillas completas, retiros y puestos sin cubrir',
+        description: 'Cuadrillas completas y retiros',
       },
-      invite: { title: 'Plantillas', description: 'Invitaciones, solicitudes y sus respuestas' },
-      application: { title: 'Postulaciones', description: 'Nuevos postulantes y decisiones' },
+      invite: { title: 'Plantillas', description: 'Invitaciones y pedidos de ingreso' },
+      application: { title: 'Solicitudes', description: 'Solicitantes y decisiones' },
       opportunity: {
         title: 'Oportunidades',
-        description: 'Trabajos, cursos y eventos de tus empresas',
+        description: 'De tus empresas',
       },
       certification: {
         title: 'Recordatorios',
-        description: 'Certificaciones por vencer y disponibilidad',
+        description: 'Certificaciones y disponibilidad',
       },
       gear: { title: 'Equipo', description: 'Artículos entregados y atrasados' },
-      account: { title: 'Cuenta', description: 'Cambios en tu rol en una empresa' },
+      account: { title: 'Cuenta', description: 'Tu rol en una empresa' },
     },
   },
 };

@@ -26,7 +26,6 @@ async function handleAlertPoll(context, { user, query, response }) {
   response.once('close', () => abortController.abort());
 
   const page = await pollAlerts(context, user, query, abortController.signal);
-  response.set('Cache-Control', 'no-store');
   // The app polls again at once; on a kept-alive socket that would block the shutdown.
   if (context.liveDelivery.isStopped()) response.set('Connection', 'close');
   return page;
