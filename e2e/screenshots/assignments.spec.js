@@ -12,7 +12,10 @@ defineScreenshots('assignment', async ({ users, openApp, capture, translate }) =
 
   await openLink(page, `assignments/${offerId}`);
   await capture(page, 'assignment');
-  await getText(page, translate('Withdraw from assignment', 'Retirarme de la asignación')).scrollIntoViewIfNeeded();
+  await getText(
+    page,
+    translate('Withdraw from assignment', 'Retirarme de la asignación'),
+  ).scrollIntoViewIfNeeded();
   await capture(page, 'assignment-end');
 
   await pressButton(page, translate('On my way', 'En camino'));
@@ -22,7 +25,10 @@ defineScreenshots('assignment', async ({ users, openApp, capture, translate }) =
   await capture(page, 'assignment-on-the-way');
 
   await owner.api.post(`/opportunities/${opportunityId}/incident/release`, { offerIds: [offerId] });
-  await getText(page, translate('This assignment is cancelled', 'Esta asignación se canceló')).waitFor({ timeout: 30_000 });
+  await getText(
+    page,
+    translate('This assignment is cancelled', 'Esta asignación se canceló'),
+  ).waitFor({ timeout: 30_000 });
   await capture(page, 'assignment-cancelled');
 });
 
@@ -58,12 +64,14 @@ defineScreenshots('incident', async ({ server, users, openApp, capture, translat
   await capture(page, 'incident-extension');
   await closeSheet();
 
-  await pressButton(page, translate('Message crew', 'Enviar mensaje'));
+  await pressButton(page, translate('Message crew', 'Escribirles'));
   await pressButton(page, translate('Send', 'Enviar'));
   await capture(page, 'incident-message-invalid');
   await closeSheet();
 
-  await page.getByRole('button', { name: translate('Crew contact', 'Contacto de la cuadrilla') }).click();
+  await page
+    .getByRole('button', { name: translate('Crew contact', 'Contacto de la cuadrilla') })
+    .click();
   await capture(page, 'incident-contact');
   await closeSheet();
 
@@ -79,7 +87,10 @@ defineScreenshots('incident', async ({ server, users, openApp, capture, translat
 
 defineScreenshots('manifest', async ({ server, users, openApp, capture, translate }) => {
   const opportunityId = await findIncidentId(server, 'Dry Canyon Fire');
-  await users.owner.api.post(`/opportunities/${opportunityId}/manifest/guests`, { name: 'Abe Lund', positionCode: 'ENOP' });
+  await users.owner.api.post(`/opportunities/${opportunityId}/manifest/guests`, {
+    name: 'Abe Lund',
+    positionCode: 'ENOP',
+  });
   const page = await openApp(users.owner);
 
   await openLink(page, `opportunities/${opportunityId}/manifest`);
@@ -89,7 +100,10 @@ defineScreenshots('manifest', async ({ server, users, openApp, capture, translat
   await capture(page, 'manifest-guest-invalid');
   await pressButton(page, translate('Close', 'Cerrar'));
 
-  const { id } = await server.createUrgentOpportunity({ ...users.owner.companies[0], owner: users.owner });
+  const { id } = await server.createUrgentOpportunity({
+    ...users.owner.companies[0],
+    owner: users.owner,
+  });
   await openLink(page, `opportunities/${id}/manifest`);
   await capture(page, 'manifest-empty');
   await openLink(page, `opportunities/${id}/incident`);

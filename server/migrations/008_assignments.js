@@ -24,9 +24,10 @@ export async function up(knex) {
       author_id uuid not null references users on delete cascade,
       text text not null,
       client_request_id text,
-      created_at timestamptz not null,
-      unique (opportunity_id, client_request_id)
+      created_at timestamptz not null
     );
+    -- A retry is dropped, unless its text was edited after the first attempt.
+    create unique index on crew_messages (opportunity_id, client_request_id, md5(text));
     create index on crew_messages (author_id);
   `);
 }

@@ -115,6 +115,17 @@ describe('crew message', () => {
     expect(await listNotificationEvents(member)).toEqual(['crewMessage']);
   });
 
+  it('is sent again when its text was edited before the retry', async () => {
+    const incident = await createRunningIncident();
+    await createCrewMember(incident);
+    const clientRequestId = 'request-1';
+    await sendMessage(incident, { text: 'Briefing at 0600.', clientRequestId });
+
+    const { body } = await sendMessage(incident, { text: 'Briefing at 0700.', clientRequestId });
+
+    expect(body.messages).toHaveLength(2);
+  });
+
   it('is hidden from a member who was released before it', async () => {
     const incident = await createRunningIncident();
     await createCrewMember(incident);

@@ -71,6 +71,7 @@ export const assignments = {
     messages: {
       title: 'Crew messages',
       action: 'Message crew',
+      sheetTitle: 'Message the crew',
       label: 'Message',
       hint_one: 'Goes to the 1 person on this crew, as an alert.',
       hint_other: 'Goes to all {{count}} people on this crew, as an alert.',
@@ -215,7 +216,7 @@ export const assignments = {
       title: 'Asignación',
       report: 'Cita: {{time}}',
       onMyWay: 'En camino',
-      changeTime: 'Cambiar hora',
+      changeTime: 'Otra hora',
       arrived: 'Llegué',
       notThereYet: 'Todavía no llego',
       arrivalSent: 'Avisaste que llegaste',
@@ -231,8 +232,8 @@ export const assignments = {
     },
     order: {
       title: 'Incidente',
-      incidentNumber: 'Número de incidente',
-      requestNumber: 'Número de solicitud',
+      incidentNumber: 'N.º de incidente',
+      requestNumber: 'N.º de solicitud',
       location: 'Lugar',
       reportTo: 'Presentarse en',
       reportTime: 'Hora de la cita',
@@ -256,7 +257,8 @@ export const assignments = {
     },
     messages: {
       title: 'Mensajes',
-      action: 'Enviar mensaje',
+      action: 'Escribirles',
+      sheetTitle: 'Mensaje a la cuadrilla',
       label: 'Mensaje',
       hint_one: 'Le llega como alerta a la persona de esta cuadrilla.',
       hint_other: 'Les llega como alerta a las {{count}} personas de esta cuadrilla.',
@@ -333,8 +335,8 @@ export const assignments = {
       guest: 'Sin cuenta · toca para editar',
       noPhone: 'Sin teléfono',
       noEmergencyContact: 'Sin contacto de emergencia',
-      sharePdf: 'Compartir PDF',
-      shareCsv: 'CSV',
+      sharePdf: 'Enviar PDF',
+      shareCsv: 'Enviar CSV',
       notice: 'Es la lista de tu empresa, no un formulario oficial. El archivo sale en inglés.',
       emptyTitle: 'Aún no hay nadie en el manifiesto',
       emptyMessage:

@@ -107,7 +107,7 @@ export const gear = {
   },
   es: {
     serial: 'N.º {{serial}}',
-    due: 'Devolver el {{date}}',
+    due: 'Hasta el {{date}}',
     noDueDate: 'Sin fecha de devolución',
     conditions: { good: 'Bueno', worn: 'Gastado', damaged: 'Dañado' },
     statuses: {

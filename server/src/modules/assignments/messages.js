@@ -33,7 +33,7 @@ export async function sendMessage(context, opportunity, { text, clientRequestId 
       clientRequestId,
       createdAt: clock.now(),
     })
-    .onConflict(['opportunityId', 'clientRequestId'])
+    .onConflict()
     .ignore()
     .returning('id');
   if (!message) return;

@@ -12,7 +12,7 @@ export function addGuest(outerContext, adminId, opportunityId, guest) {
     await database('manifestGuests')
       .insert({ ...guest, opportunityId, createdAt: clock.now() })
       .onConflict(['opportunityId', 'clientRequestId'])
-      .ignore();
+      .merge();
 
     const manifest = await getManifest(context, adminId, opportunityId);
     if (manifest.rows.filter(({ isGuest }) => isGuest).length > MAX_GUEST_COUNT) {

@@ -7,6 +7,8 @@ import { AssignmentScreen } from '../AssignmentScreen';
 
 const ON_MY_WAY_ROUTE = 'POST /assignments/offer-1/on-my-way';
 const ARRIVE_ROUTE = 'POST /assignments/offer-1/arrive';
+// The location card's distance is not under test, and would arrive after a test has ended.
+const PENDING_LOCATION = { getPermission: () => new Promise(() => {}) };
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -15,7 +17,7 @@ function renderAssignment(overrides, platform) {
   return renderScreen(AssignmentScreen, {
     params: { offerId: 'offer-1' },
     responses: { 'GET /assignments/offer-1': assignment, [ON_MY_WAY_ROUTE]: assignment },
-    platform,
+    platform: { location: PENDING_LOCATION, ...platform },
   });
 }
 

@@ -24,7 +24,7 @@ export function MessageSheet({ incident, onClose }) {
 
   return (
     <FormSheet
-      title={t('messages.action')}
+      title={t('messages.sheetTitle')}
       form={form}
       onClose={onClose}
       footer={
