@@ -107,3 +107,44 @@ test("an admin's dates are stored in the time zone of the location", async ({
     { startsAt: `${year}-07-01T16:00:00.000Z`, location: { lat: 64.84052, lng: -147.60437 } },
   ]);
 });
+
+test('an admin moves the pin and adds a paid position', async ({ server, openApp }) => {
+  const company = await server.createCompany();
+  const { id } = await server.createOpportunity(company);
+  const page = await openApp(company.owner);
+
+  await openLink(page, `opportunities/${id}`);
+  await pressButton(page, 'Edit');
+  await page.getByRole('button', { name: 'Location:' }).click();
+  await page
+    .getByRole('dialog')
+    .getByTestId('map')
+    .click({ position: { x: 20, y: 20 } });
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Add position');
+  await page.getByRole('button', { name: 'Crew Boss' }).click();
+  await pressButton(page, 'Increase CRWB');
+  await getText(page, 'Set pay').click();
+  await page.getByRole('dialog').getByRole('textbox').fill('42,50');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Save');
+
+  await expect(getText(page, 'CRWB · 2 needed · $42.50 / hr')).toBeVisible();
+  const { body } = await company.owner.api.get(`/opportunities/${id}`);
+  expect(body.location.lat).toBeGreaterThan(BEND.lat);
+  expect(body.location.lng).toBeLessThan(BEND.lng);
+});
+
+test('a closed opportunity leaves the board', async ({ server, openApp }) => {
+  const company = await server.createCompany();
+  const { id } = await server.createOpportunity(company);
+  const page = await openApp(company.owner);
+
+  await openLink(page, `opportunities/${id}`);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Close posting');
+  await pressButton(page, 'Close posting');
+
+  await expect(getText(page, 'Posting closed')).toBeVisible();
+  expect((await company.owner.api.get('/opportunities')).body.items).toEqual([]);
+});

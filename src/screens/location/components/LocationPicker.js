@@ -56,68 +56,66 @@ export function LocationPicker({ initialLocation, onConfirm }) {
 
   return (
     <Column fill style={styles.picker}>
-      {MapView ? (
-        <View style={styles.map}>
-          <MapView
-            viewport={viewport}
-            markers={point ? [{ ...point, id: 'pin' }] : []}
-            onPressMap={dropPin}
-          />
-          {point ? null : (
-            <View style={styles.mapHint}>
-              <Badge icon="location" label={t('mapHint')} />
-            </View>
-          )}
-        </View>
-      ) : null}
-      <ScrollView style={styles.form} keyboardShouldPersistTaps="handled">
-        <Column>
-          <Button
-            variant="secondary"
-            isCompact
-            icon="locate-outline"
-            label={t('useCurrent')}
-            isLoading={isPending}
-            onPress={requestPosition}
-          />
-          <FormField
-            control={control}
-            name="coordinates"
-            rules={{ validate: validateCoordinates }}
-            label={t('coordinates')}
-            hint={t('coordinatesHint')}
-            autoCapitalize="characters"
-            autoCorrect={false}
-            maxLength={100}
-            enterKeyHint="next"
-            onSubmitEditing={() => setFocus('label')}
-          />
-          {parsed.isHemisphereUnclear ? (
-            <Notice
-              tone="warning"
-              icon="help-circle-outline"
-              title={t('hemisphere.title')}
-              message={t('hemisphere.message')}
-              actions={[
-                {
-                  label: t('hemisphere.west'),
-                  onPress: () => setPoint({ ...parsed, lng: -parsed.lng }),
-                },
-                { label: t('hemisphere.east'), onPress: () => setPoint(parsed) },
-              ]}
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        {MapView ? (
+          <View style={styles.map}>
+            <MapView
+              viewport={viewport}
+              markers={point ? [{ ...point, id: 'pin' }] : []}
+              onPressMap={dropPin}
             />
-          ) : null}
-          <FormField
-            control={control}
-            name="label"
-            rules={getFieldRules('createOpportunity', 'location.label')}
-            label={t('name')}
-            placeholder={t('namePlaceholder')}
-            autoCapitalize="words"
-            enterKeyHint="done"
-            onSubmitEditing={confirmLocation}
+            {point ? null : (
+              <View style={styles.mapHint}>
+                <Badge icon="location" label={t('mapHint')} />
+              </View>
+            )}
+          </View>
+        ) : null}
+        <Button
+          variant="secondary"
+          isCompact
+          icon="locate-outline"
+          label={t('useCurrent')}
+          isLoading={isPending}
+          onPress={requestPosition}
+        />
+        <FormField
+          control={control}
+          name="coordinates"
+          rules={{ validate: validateCoordinates }}
+          label={t('coordinates')}
+          hint={t('coordinatesHint')}
+          autoCapitalize="characters"
+          autoCorrect={false}
+          maxLength={100}
+          enterKeyHint="next"
+          onSubmitEditing={() => setFocus('label')}
+        />
+        {parsed.isHemisphereUnclear ? (
+          <Notice
+            tone="warning"
+            icon="help-circle-outline"
+            title={t('hemisphere.title')}
+            message={t('hemisphere.message')}
+            actions={[
+              {
+                label: t('hemisphere.west'),
+                onPress: () => setPoint({ ...parsed, lng: -parsed.lng }),
+              },
+              { label: t('hemisphere.east'), onPress: () => setPoint(parsed) },
+            ]}
           />
-        </Column>
+        ) : null}
+        <FormField
+          control={control}
+          name="label"
+          rules={getFieldRules('createOpportunity', 'location.label')}
+          label={t('name')}
+          placeholder={t('namePlaceholder')}
+          autoCapitalize="words"
+          enterKeyHint="done"
+          onSubmitEditing={confirmLocation}
+        />
       </ScrollView>
       <Button label={t('actions.done')} onPress={confirmLocation} />
     </Column>
@@ -125,8 +123,8 @@ export function LocationPicker({ initialLocation, onConfirm }) {
 }
 
 const styles = StyleSheet.create({
-  picker: { paddingHorizontal: SPACING.lg, justifyContent: 'space-between' },
-  map: { flex: 1, borderRadius: RADIUS.card, overflow: 'hidden' },
+  picker: { paddingHorizontal: SPACING.lg },
+  content: { flexGrow: 1, gap: SPACING.md },
+  map: { flexGrow: 1, minHeight: 150, borderRadius: RADIUS.card, overflow: 'hidden' },
   mapHint: { alignSelf: 'center', margin: SPACING.md, pointerEvents: 'none' },
-  form: { flexGrow: 0 },
 });

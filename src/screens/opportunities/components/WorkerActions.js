@@ -43,7 +43,6 @@ export function WorkerActions({ opportunity }) {
         }
       : {
           label: t('application.interested'),
-          icon: 'star-outline',
           isLoading: interest.isPending,
           onPress: () => interest.mutate({ type: 'interested' }),
         };
