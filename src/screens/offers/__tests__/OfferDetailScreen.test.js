@@ -103,6 +103,14 @@ it('does not send an offline accept after reconnecting', async () => {
   expect(listRequests(ACCEPT)).toEqual([]);
 });
 
+it('says that the position is filled when another worker was first', async () => {
+  await renderOffer({ [ACCEPT]: createErrorResponse(409, 'position_filled') });
+
+  await pressButton('Accept');
+
+  expect(await screen.findByText('Position already filled.')).toBeOnTheScreen();
+});
+
 it('names the certification that blocks an accept', async () => {
   const params = { reasons: [{ code: 'certification_missing', name: 'RED-CARD' }] };
   await renderOffer({ [ACCEPT]: createErrorResponse(409, 'no_longer_eligible', { params }) });

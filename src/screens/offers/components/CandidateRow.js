@@ -27,13 +27,18 @@ export const CandidateRow = memo(function CandidateRow({
   const { t } = useTranslation('offers');
   const format = useFormat();
   const { user, availability, yearsExperience, positionsOfInterest } = candidate;
-  const identity = { leading: <Avatar user={user} />, title: user.displayName };
+  const isSelected = selectedPositionCode === positionCode;
+  const rowProps = {
+    leading: <Avatar user={user} />,
+    title: user.displayName,
+    onPress: () => onChange([user.id], positionCode, !isSelected),
+  };
 
   if (!canFillPosition(candidate, positionCode)) {
     const hasLiveOffer = ['sent', 'accepted'].includes(candidate.previousOfferStatus);
     return (
       <SelectableRow
-        {...identity}
+        {...rowProps}
         isDisabled
         subtitle={describeReasons(listPositionReasons(candidate, positionCode), format)}
         subtitleColor={hasLiveOffer ? 'secondary' : 'danger'}
@@ -41,12 +46,11 @@ export const CandidateRow = memo(function CandidateRow({
     );
   }
 
-  const isSelected = selectedPositionCode === positionCode;
   const otherPositionCode = isSelected ? null : selectedPositionCode;
   const hasBadge = otherPositionCode || candidate.isResting || candidate.previousOfferStatus;
   return (
     <SelectableRow
-      {...identity}
+      {...rowProps}
       subtitle={joinDetails(
         t(`selection.${availability}`),
         t('selection.seasons', { count: yearsExperience }),
@@ -58,7 +62,6 @@ export const CandidateRow = memo(function CandidateRow({
         ) : null
       }
       isSelected={isSelected}
-      onPress={() => onChange([user.id], positionCode, !isSelected)}
     />
   );
 });
