@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_GALLERY_ITEM_COUNT } from '../../src/modules/companies/gallery.js';
-import { listStoredObjects, readSample, uploadFile, uploadTestFile } from '../files/fixtures.js';
+import {
+  downloadFile,
+  listStoredObjects,
+  readSample,
+  uploadFile,
+  uploadTestFile,
+} from '../files/fixtures.js';
 import { setUpServer } from '../support/setUpServer.js';
 
 const { server, createCompany, createAdmin, createMember, runQueuedJobs } = setUpServer();
@@ -132,4 +138,15 @@ describe('DELETE /companies/:id/media/:mediaId', () => {
 
     expect(response.status).toBe(404);
   });
+});
+
+it('keeps a gallery item when its uploader deletes their account', async () => {
+  const admin = await createAdmin(company);
+  const fileKey = await uploadTestFile(admin, 'photo');
+  await addMedia(admin, fileKey).expect(201);
+
+  await admin.api.delete('/me').expect(204);
+  await runQueuedJobs();
+
+  expect((await downloadFile(company.owner, fileKey)).status).toBe(200);
 });

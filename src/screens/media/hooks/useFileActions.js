@@ -10,7 +10,16 @@ import { showErrorToast } from '../../../utils/showErrorToast';
 // A cached file opens sooner than this, without a toast.
 const DOWNLOAD_TOAST_DELAY_MS = 400;
 
-const reportMissingApp = () => showErrorToast({ code: 'link_unsupported' });
+/** Resolves to whether another app took the file, and reports when none did. */
+async function awaitExternalApp(launching) {
+  try {
+    await launching;
+    return true;
+  } catch {
+    showErrorToast({ code: 'link_unsupported' });
+    return false;
+  }
+}
 
 /**
  * `openFile` and `shareDownload` report their own progress and failures, and never reject. An image
@@ -46,20 +55,23 @@ export function useFileActions() {
     }
   }
 
-  /** @param {{ fileKey: string, mimeType: string, fileName: string }} file */
+  /**
+   * Resolves to whether the file was shown.
+   * @param {{ fileKey: string, mimeType: string, fileName: string }} file
+   */
   async function openFile(file) {
     const uri = await runDownload(
       () => getLocalFile(fileTransfer, file),
       () => openFile(file),
     );
-    if (!uri) return;
+    if (!uri) return false;
 
     if (file.mimeType.startsWith('image/')) {
       const item = { kind: 'photo', fileKey: file.fileKey, localUri: uri };
       navigation.navigate(SCREENS.MEDIA_VIEWER, { items: [item] });
-    } else {
-      await fileTransfer.open(uri, file.mimeType).catch(reportMissingApp);
+      return true;
     }
+    return awaitExternalApp(fileTransfer.open(uri, file.mimeType));
   }
 
   /** @param {{ path: string, fileName: string, mimeType: string }} file `path` is an API path. */
@@ -68,7 +80,7 @@ export function useFileActions() {
       () => downloadExport(fileTransfer, file),
       () => shareDownload(file),
     );
-    if (uri) await fileTransfer.share(uri, file.mimeType).catch(reportMissingApp);
+    if (uri) await awaitExternalApp(fileTransfer.share(uri, file.mimeType));
   }
 
   /** Keeps a file for offline use. Resolves to false after a failure, which it does not show. */
