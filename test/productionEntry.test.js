@@ -9,6 +9,7 @@ jest.mock('expo-constants', () => ({
 }));
 // jest-expo supplies no native module for these packages.
 jest.mock('@react-native-community/datetimepicker', () => ({}));
+jest.mock('expo-intent-launcher', () => ({}));
 jest.mock('expo-video', () => ({}));
 jest.mock('expo-calendar/legacy', () => ({}));
 jest.mock('expo-notifications', () => ({ setNotificationHandler: jest.fn() }));

@@ -3,6 +3,7 @@ import { seedAssignments } from './seedAssignments.js';
 import { seedCallouts } from './seedCallouts.js';
 import { seedCompanyMedia } from './seedCompanyMedia.js';
 import { seedGear } from './seedGear.js';
+import { seedNotifications } from './seedNotifications.js';
 import { seedOffers } from './seedOffers.js';
 import { seedOpportunities } from './seedOpportunities.js';
 import { seedPeople } from './seedPeople.js';
@@ -20,6 +21,7 @@ const SEED_STEPS = [
   seedAssignments,
   seedPosts,
   seedGear,
+  seedNotifications,
 ];
 
 /** Fills an empty database with a demo season that is dated relative to the clock. */
