@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAdminAccount, buildCompany, buildUser } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage, createResponse } from '../../../../test/support/stubApi';
-import { pressButton } from '../../media/__tests__/stubAdapters';
 import { CompanyAdminsScreen } from '../CompanyAdminsScreen';
 
 const OWNER = {

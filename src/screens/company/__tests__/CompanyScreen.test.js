@@ -1,14 +1,10 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAdminAccount, buildCompany } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, createPage } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
-import {
-  buildAsset,
-  buildMedia,
-  pressButton,
-  stubAdapters,
-} from '../../media/__tests__/stubAdapters';
+import { buildAsset, buildMedia, stubAdapters } from '../../media/__tests__/stubAdapters';
 import { CompanyScreen } from '../CompanyScreen';
 
 const COMPANY = buildCompany({

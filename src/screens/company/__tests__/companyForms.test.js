@@ -1,9 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAccount, buildAdminAccount, buildCompany } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { NO_RESPONSE } from '../../../../test/support/stubApi';
 import { usePreferenceStore } from '../../../store/preferenceStore';
-import { pressButton } from '../../media/__tests__/stubAdapters';
 import { CompanyCreateScreen } from '../CompanyCreateScreen';
 import { CompanyEditScreen } from '../CompanyEditScreen';
 

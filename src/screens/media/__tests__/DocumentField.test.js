@@ -1,10 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { SCREENS } from '../../../constants/screens';
 import { useConnectionStore } from '../../../store/connectionStore';
 import { DocumentField } from '../components/DocumentField';
-import { buildAsset, pressButton, stubAdapters } from './stubAdapters';
+import { buildAsset, stubAdapters } from './stubAdapters';
 
 const PDF_ASSET = buildAsset({ kind: 'file', uri: 'file:///card.pdf', fileName: 'Card.pdf' });
 const STORED_PDF = { fileKey: 'file-9', fileName: 'Red card', mimeType: 'application/pdf' };

@@ -1,8 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { MediaField } from '../components/MediaField';
-import { buildAsset, pressButton, stubAdapters } from './stubAdapters';
+import { buildAsset, stubAdapters } from './stubAdapters';
 
 const VIDEO_ASSET = buildAsset({ kind: 'video', fileName: 'Burnout.MOV', durationSeconds: 20 });
 

@@ -1,8 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Dimensions, ScrollView, View } from 'react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { MediaViewerScreen } from '../MediaViewerScreen';
-import { buildMedia, pressButton } from './stubAdapters';
+import { buildMedia } from './stubAdapters';
 
 const ITEMS = [buildMedia('1'), buildMedia('2', { kind: 'video' })];
 const VideoPlayer = (props) => <View testID="player" {...props} />;

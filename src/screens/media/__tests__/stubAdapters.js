@@ -1,5 +1,3 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-
 export function buildAsset(overrides) {
   return {
     kind: 'photo',
@@ -54,11 +52,4 @@ export function stubAdapters(pickResult) {
       open: jest.fn(async () => {}),
     },
   };
-}
-
-export async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => {
-    fireEvent.press(button);
-  });
 }
