@@ -7,7 +7,8 @@ import { getPhoneTimeZone } from '../utils/getPhoneTimeZone';
 
 // `dates` is `{ firstDate, lastDate }`, or undefined for a standard assignment that starts today.
 export const crewKeys = {
-  list: (companyId, dates) => ['crews', companyId, dates ?? 'today'],
+  lists: (dates) => ['crews', dates ?? 'today'],
+  list: (companyId, dates) => [...crewKeys.lists(dates), companyId],
   detail: (crewId, dates) => ['crew', crewId, dates ?? 'today'],
 };
 
@@ -30,6 +31,15 @@ export function useCrew(crewId, dates) {
     enabled: Boolean(crewId),
     meta: { isTransient: Boolean(dates) },
   });
+}
+
+/** Returns the crew's item of a cached list for the same `dates`. It has no `members`. */
+export function useCachedCrewSummary(crewId, dates) {
+  return useQueryClient()
+    .getQueriesData({ queryKey: crewKeys.lists(dates) })
+    .flatMap(([, data]) => data?.pages ?? [])
+    .flatMap((page) => page.items)
+    .find(({ id }) => id === crewId);
 }
 
 /** Updates the crew, or creates one without `crewId`. */

@@ -139,7 +139,7 @@ export const callouts = {
       positionTitle: '{{position}} · {{selectedCount}} de {{neededCount}}',
       change: 'Cambiar',
       changeLabel: 'Cambiar {{position}}',
-      covered: 'Todos los puestos están cubiertos',
+      covered: 'Todos los puestos cubiertos',
       short: 'Falta: {{positions}}',
       unfilled_one: '1 lugar sin cubrir',
       unfilled_other: '{{count}} lugares sin cubrir',

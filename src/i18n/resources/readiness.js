@@ -72,7 +72,7 @@ export const readiness = {
   es: {
     title: 'Preparación',
     counts: {
-      available: 'Disponibles',
+      available: 'Libres',
       assigned: 'Asignados',
       expiring: 'Por vencer',
       label:

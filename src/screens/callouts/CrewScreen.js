@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, getVisibleData, QueryList, Screen } from '../../components';
 import { SCREENS } from '../../constants/screens';
-import { useCrew } from '../../queries/crewQueries';
+import { useCachedCrewSummary, useCrew } from '../../queries/crewQueries';
 import { CrewCard } from './components/CrewCard';
 import { CrewDatesChip } from './components/CrewDatesChip';
 import { CrewMemberRow } from './components/CrewMemberRow';
@@ -30,7 +30,8 @@ export function CrewScreen({ navigation, route }) {
   const { t } = useTranslation('callouts');
   const [dates, setDates] = useState(route.params.dates);
   const query = useCrew(crewId, dates);
-  const crew = getVisibleData(query);
+  const cachedSummary = useCachedCrewSummary(crewId, dates);
+  const crew = getVisibleData({ error: query.error, data: query.data ?? cachedSummary });
   const openScreen = (name) => navigation.navigate(name, { companyId: crew.companyId, crewId });
   const editCrew = () => openScreen(SCREENS.CREW_EDIT);
 
@@ -51,7 +52,7 @@ export function CrewScreen({ navigation, route }) {
     >
       <QueryList
         query={query}
-        items={crew && groupMembers(crew, t)}
+        items={query.data && groupMembers(query.data, t)}
         keyExtractor={({ userId }) => userId}
         renderItem={(member) => <CrewMemberRow member={member} />}
         header={

@@ -1,6 +1,7 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { differenceInDays } from 'date-fns';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, createPage, NO_RESPONSE } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
@@ -52,8 +53,6 @@ function renderNewCallout(responses) {
     },
   });
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function enterIncident() {
   fireEvent.changeText(await screen.findByLabelText('Incident name'), 'Dry Creek Fire');
@@ -116,9 +115,9 @@ describe('NewCalloutScreen', () => {
 
   it('sends the member whom the admin chose instead', async () => {
     const rendered = await openReview();
-    await userEvent.press(screen.getByRole('checkbox', { name: /Eli/ }));
+    await pressElement(screen.getByRole('checkbox', { name: /Eli/ }));
     await pressButton('Change Firefighter Type 2');
-    await userEvent.press(await screen.findByRole('checkbox', { name: /Nora/ }));
+    await pressElement(await screen.findByRole('checkbox', { name: /Nora/ }));
     await pressButton('Done · 1 chosen');
 
     const { offers } = await sendCallout(rendered);
@@ -128,7 +127,7 @@ describe('NewCalloutScreen', () => {
 
   it('sends without backfill when the switch is off', async () => {
     const rendered = await openReview();
-    await userEvent.press(screen.getByRole('switch'));
+    await pressElement(screen.getByRole('switch'));
 
     expect(await sendCallout(rendered)).toMatchObject({ backfill: false });
   });

@@ -1,5 +1,6 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
@@ -11,7 +12,6 @@ const CREW_PARAMS = { companyId: 'company-1', crewId: 'crew-1' };
 
 const renderAsAdmin = (Component, params, responses) =>
   renderScreen(Component, { params, responses, account: buildAdminAccount() });
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 describe('CrewScreen', () => {
   const shortCrew = buildCrew({
@@ -62,7 +62,7 @@ describe('CrewEditScreen', () => {
       { [CREATE_ROUTE]: response },
     );
     fireEvent.changeText(screen.getByLabelText('Crew name'), 'Engine 61');
-    await userEvent.press(screen.getByRole('radio', { name: 'Type 6 engine' }));
+    await pressElement(screen.getByRole('radio', { name: 'Type 6 engine' }));
     await pressButton('Save crew');
     return rendered;
   }

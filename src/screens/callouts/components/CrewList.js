@@ -29,7 +29,12 @@ export function CrewList({ companyId, header }) {
           {query.data?.items.length === 0 ? null : (
             <Row justify="space-between" wrap>
               <CrewDatesChip value={dates} onChange={setDates} />
-              <Button variant="link" {...newCrewAction} />
+              <Button
+                variant="link"
+                {...newCrewAction}
+                label={t('actions.add')}
+                aria-label={t('crews.new')}
+              />
             </Row>
           )}
         </>

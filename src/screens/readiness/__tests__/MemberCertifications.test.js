@@ -1,12 +1,12 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAdminAccount, buildCompany } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { MemberCertifications } from '../components/MemberCertifications';
 
 const VERIFY_ROUTE = 'PUT /companies/company-1/verifications/certification-1';
 
 const Section = () => <MemberCertifications companyId="company-1" userId="user-1" />;
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderCertification(overrides, fileTransferOverrides) {
   const certification = {

@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAdminAccount, buildUser } from '../../../../test/support/records';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { ReadinessScreen } from '../ReadinessScreen';
@@ -45,7 +46,7 @@ describe('ReadinessScreen', () => {
   it('filters a complete list without a request', async () => {
     const { listRequests } = await renderReadiness();
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'No dates 1' }));
+    await pressElement(await screen.findByRole('radio', { name: 'No dates 1' }));
 
     expect(screen.queryByText('Jonah')).not.toBeOnTheScreen();
     expect(listRequests(READINESS_ROUTE)).toHaveLength(1);
@@ -59,7 +60,7 @@ describe('ReadinessScreen', () => {
           : { items: [expiredMember], nextCursor: 'next', counts: COUNTS },
     });
 
-    await userEvent.press(await screen.findByRole('radio', { name: 'No dates 1' }));
+    await pressElement(await screen.findByRole('radio', { name: 'No dates 1' }));
 
     expect(await screen.findByText('Luis')).toBeOnTheScreen();
   });
@@ -70,7 +71,7 @@ describe('ReadinessScreen', () => {
   ])('reports %i reminders', async (remindedCount, expectedMessage) => {
     await renderReadiness({ [REMINDER_ROUTE]: { remindedCount } });
 
-    await userEvent.press(await screen.findByRole('button', { name: 'Remind all 2' }));
+    await pressButton('Remind all 2');
 
     expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   });

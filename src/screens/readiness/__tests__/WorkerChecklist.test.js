@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { SCREENS } from '../../../constants/screens';
 import { WorkerChecklist } from '../components/WorkerChecklist';
@@ -14,7 +15,7 @@ describe('WorkerChecklist', () => {
   it('opens the next step that is not done', async () => {
     const { getCurrentRoute } = await renderChecklist({ position: true, redCard: false });
 
-    await userEvent.press(await screen.findByText('Add your red card'));
+    await pressElement(await screen.findByText('Add your red card'));
 
     expect(getCurrentRoute()).toMatchObject({
       name: SCREENS.CERTIFICATION_EDIT,
@@ -25,16 +26,16 @@ describe('WorkerChecklist', () => {
   it('expands to all steps', async () => {
     await renderChecklist({ position: false, roster: false });
 
-    await userEvent.press(await screen.findByText(TITLE));
+    await pressElement(await screen.findByText(TITLE));
 
     expect(screen.getByText('Join a roster')).toBeOnTheScreen();
   });
 
   it('can be hidden before it is complete', async () => {
     await renderChecklist({ position: false });
-    await userEvent.press(await screen.findByText(TITLE));
+    await pressElement(await screen.findByText(TITLE));
 
-    await userEvent.press(screen.getByText('Hide this list'));
+    await pressElement(screen.getByText('Hide this list'));
 
     expect(screen.queryByText(TITLE)).not.toBeOnTheScreen();
   });

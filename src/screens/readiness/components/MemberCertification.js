@@ -37,8 +37,8 @@ export function MemberCertification({ companyId, certification }) {
   const canVerify = !verification && (!fileKey || fileKey === openedFileKey);
 
   async function openCard() {
-    await openFile({ fileKey, mimeType, fileName: title });
-    setOpenedFileKey(fileKey);
+    const isShown = await openFile({ fileKey, mimeType, fileName: title });
+    if (isShown) setOpenedFileKey(fileKey);
   }
 
   const actions = [
