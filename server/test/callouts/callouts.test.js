@@ -8,6 +8,7 @@ const {
   advanceClock,
   createCompany,
   createMember,
+  createMembership,
   createOffer,
   createUrgentOpportunity,
   insertRow,
@@ -216,6 +217,30 @@ describe('POST /callouts', () => {
       ...first.body,
       offers: expect.arrayContaining(first.body.offers),
     });
+  });
+
+  it('lets two companies call out the same 40 members at once', async () => {
+    const companies = [await createCompany(), await createCompany()];
+    const offers = [];
+    for (let index = 0; index < 40; index += 1) {
+      const member = await createMember(companies[0], { certifications: ['FFT2'] });
+      await createMembership(companies[1], member);
+      offers.push({ userId: member.id, positionCode: 'FFT2' });
+    }
+    const terms = buildTerms({
+      title: 'Cedar Butte Fire',
+      positions: [{ code: 'FFT2', count: 20 }],
+      positionsNeeded: 20,
+    });
+    const postCallout = ({ id, owner }, orderedOffers) =>
+      owner.api.post('/callouts', { ...terms, companyId: id, offers: orderedOffers });
+
+    const responses = await Promise.all([
+      postCallout(companies[0], offers),
+      postCallout(companies[1], offers.toReversed()),
+    ]);
+
+    expect(responses.map(({ status }) => status)).toEqual([201, 201]);
   });
 
   it("returns 403 to another company's admin", async () => {
