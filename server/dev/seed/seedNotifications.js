@@ -25,6 +25,8 @@ async function listOpportunityNotifications({ database }, userIds) {
     .join('memberships', 'memberships.companyId', 'companies.id')
     .where({ 'opportunities.status': 'open', urgent: false, 'memberships.status': 'active' })
     .whereIn('userId', userIds)
+    .distinctOn('userId', 'companies.id')
+    .orderBy(['userId', 'companies.id', 'startsAt'])
     .select('opportunities.*', 'userId', 'companies.name as companyName');
   return opportunities.map(({ id, userId, companyName, title, startsAt, timeZone, createdAt }) => ({
     userId,
@@ -40,6 +42,8 @@ async function listApplicantNotifications({ database }, company) {
     .join('opportunities', 'opportunities.id', 'applications.opportunityId')
     .join('users', 'users.id', 'applications.userId')
     .where({ companyId: company.id, type: 'applied', 'applications.status': 'pending' })
+    .distinctOn('opportunityId')
+    .orderBy(['opportunityId', 'applications.createdAt'])
     .select('applications.*', 'title', 'displayName as workerName');
   return applications.map(({ opportunityId, userId, workerName, title, createdAt }) => ({
     userId: company.owner.id,
@@ -52,7 +56,7 @@ async function listApplicantNotifications({ database }, company) {
   }));
 }
 
-/** Gives the demo accounts the notifications that the earlier steps' rows would have caused. */
+/** Gives the demo accounts some of the notifications that the earlier steps' rows imply. */
 export async function seedNotifications(context, { companies, users }) {
   const userIds = Object.values(users).map(({ id }) => id);
   const notifications = [

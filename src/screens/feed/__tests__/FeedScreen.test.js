@@ -1,5 +1,6 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany } from '../../../../test/support/records';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
@@ -15,17 +16,13 @@ function renderFeed(post, responses) {
 
 const findLikeButton = (count) => screen.findByRole('checkbox', { name: `Like, ${count} likes` });
 
-async function pressButton(name) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
-
 it("shows a like before the response, and then the server's count", async () => {
   let answerLike;
   await renderFeed(buildPost(), {
     'PUT /posts/post-1/like': () => new Promise((resolve) => (answerLike = resolve)),
   });
 
-  fireEvent.press(await findLikeButton(12));
+  await pressElement(await findLikeButton(12));
 
   expect(await findLikeButton(13)).toBeChecked();
   await act(async () => answerLike(buildPost({ isLiked: true, likeCount: 20 })));
@@ -37,7 +34,7 @@ it('rolls a like back when offline', async () => {
   const likeButton = await findLikeButton(12);
   act(() => useConnectionStore.setState({ hasNetwork: false }));
 
-  fireEvent.press(likeButton);
+  await pressElement(likeButton);
 
   await screen.findByText("You're offline.");
   expect(await findLikeButton(12)).not.toBeChecked();
@@ -46,7 +43,7 @@ it('rolls a like back when offline', async () => {
 it("opens the company page from a company's post", async () => {
   const { getCurrentRoute } = await renderFeed(buildPost({ company: buildCompany() }));
 
-  fireEvent.press(await screen.findByText('Juniper Ridge Fire'));
+  await pressElement(await screen.findByText('Juniper Ridge Fire'));
 
   expect(getCurrentRoute()).toMatchObject({
     name: SCREENS.COMPANY,
@@ -69,7 +66,7 @@ it('sends the chosen report reason', async () => {
   });
   await pressButton(/^Options/);
   await pressButton('Report post');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Harassment or hate' }));
+  await pressElement(await screen.findByRole('radio', { name: 'Harassment or hate' }));
 
   await pressButton('Send report');
 

@@ -1,13 +1,14 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { NO_RESPONSE } from '../../../../test/support/stubApi';
 import { PostCreateScreen } from '../PostCreateScreen';
 import { buildPost } from './records';
 
-function submitPost(text) {
+async function submitPost(text) {
   fireEvent.changeText(screen.getByLabelText('Your post'), text);
-  fireEvent.press(screen.getByRole('button', { name: 'Post' }));
+  await pressElement(screen.getByRole('button', { name: 'Post' }));
 }
 
 it('counts an emoji as one character', async () => {
@@ -24,7 +25,7 @@ it.each([
 ])('explains text that is %s', async (_description, text, expectedMessage) => {
   await renderScreen(PostCreateScreen);
 
-  submitPost(text);
+  await submitPost(text);
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -35,7 +36,7 @@ it('posts as the active company', async () => {
     responses: { 'POST /posts': buildPost() },
   });
 
-  submitPost('Crew 2 is home.');
+  await submitPost('Crew 2 is home.');
 
   await screen.findByText('Posted');
   expect(listRequests('POST /posts')[0].body.companyId).toBe('company-1');
@@ -46,9 +47,9 @@ it('retries with the same clientRequestId', async () => {
   const { listRequests } = await renderScreen(PostCreateScreen, {
     responses: { 'POST /posts': () => results.shift() },
   });
-  submitPost('Crew 2 is home.');
+  await submitPost('Crew 2 is home.');
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+  await pressElement(await screen.findByRole('button', { name: 'Retry' }));
 
   await screen.findByText('Posted');
   const [first, second] = listRequests('POST /posts').map(({ body }) => body.clientRequestId);

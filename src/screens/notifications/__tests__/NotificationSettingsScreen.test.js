@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createFakeAlertPermission } from '../../../../dev/fakeAlertPermission';
 import { buildAccount } from '../../../../test/support/records';
+import { pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { NO_RESPONSE } from '../../../../test/support/stubApi';
 import { NotificationSettingsScreen } from '../NotificationSettingsScreen';
@@ -11,7 +12,7 @@ const getSwitch = (name) => screen.getByRole('switch', { name });
 it('offers the test alert once alerts are enabled', async () => {
   await renderScreen(NotificationSettingsScreen);
 
-  fireEvent.press(await findButton('Enable alerts'));
+  await pressElement(await findButton('Enable alerts'));
 
   expect(await findButton('Send a test alert')).toBeEnabled();
 });
@@ -22,7 +23,7 @@ it("opens the phone's settings when the permission is blocked", async () => {
   const links = { openSettings: jest.fn(async () => {}) };
   await renderScreen(NotificationSettingsScreen, { platform: { alertPermission, links } });
 
-  fireEvent.press(await findButton('Enable alerts'));
+  await pressElement(await findButton('Enable alerts'));
 
   expect(links.openSettings).toHaveBeenCalled();
 });
@@ -34,7 +35,7 @@ it('adds a switched-off type to the muted types', async () => {
     responses: { 'PATCH /me': account },
   });
 
-  fireEvent.press(getSwitch(/^Gear/));
+  await pressElement(getSwitch(/^Gear/));
 
   await waitFor(() =>
     expect(listRequests('PATCH /me')).toMatchObject([
@@ -46,7 +47,7 @@ it('adds a switched-off type to the muted types', async () => {
 it('asks before muting offers', async () => {
   const { listRequests } = await renderScreen(NotificationSettingsScreen);
 
-  fireEvent.press(getSwitch(/^Offers/));
+  await pressElement(getSwitch(/^Offers/));
 
   await screen.findByText('Turn off offer alerts?');
   expect(listRequests('PATCH /me')).toEqual([]);
@@ -55,7 +56,7 @@ it('asks before muting offers', async () => {
 it('restores the switch when saving fails', async () => {
   await renderScreen(NotificationSettingsScreen, { responses: { 'PATCH /me': NO_RESPONSE } });
 
-  fireEvent.press(getSwitch(/^Gear/));
+  await pressElement(getSwitch(/^Gear/));
 
   await screen.findByText("Can't reach the server");
   await waitFor(() => expect(getSwitch(/^Gear/)).toBeChecked());

@@ -1,5 +1,6 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
@@ -27,7 +28,7 @@ function renderInbox(notification, { account, responses } = {}) {
 }
 
 async function pressNotification() {
-  fireEvent.press(await screen.findByRole('button', { name: /Cedar Butte Fire/ }));
+  await pressElement(await screen.findByRole('button', { name: /Cedar Butte Fire/ }));
 }
 
 it('opens Offer detail from an offer notification', async () => {
@@ -82,7 +83,7 @@ it('shows every notification as read after Mark all as read', async () => {
   });
   await screen.findByLabelText(/^Unread/);
 
-  fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
+  await pressElement(await screen.findByRole('button', { name: 'Mark all as read' }));
 
   await waitFor(() => expect(screen.queryByLabelText(/^Unread/)).toBeNull());
 });

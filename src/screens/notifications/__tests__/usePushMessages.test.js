@@ -34,6 +34,7 @@ const renderSubscriber = () =>
     responses: { [`POST /notifications/${OFFER.id}/read`]: { unreadCount: 0 } },
   });
 const runAction = (action) => act(async () => action());
+const waitForTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 it('sends the token with the state of the permission', async () => {
   const { listRequests } = await renderSubscriber();
@@ -57,6 +58,7 @@ it('opens Offer detail for the tap that launched the app', async () => {
   pushGateway.openAlert(pushGateway.emitOffer(OFFER));
 
   const { getCurrentRoute } = await renderSubscriber();
+  await waitForTransition();
 
   expect(getCurrentRoute()).toMatchObject({
     name: SCREENS.OFFER_DETAIL,
@@ -70,6 +72,7 @@ it('keeps a cached answer when an older alert is tapped', async () => {
   queryClient.setQueryData(OFFER_KEY, { ...OFFER, status: 'accepted' });
 
   await runAction(() => pushGateway.openAlert(alert));
+  await waitForTransition();
 
   expect(queryClient.getQueryData(OFFER_KEY).status).toBe('accepted');
 });
