@@ -1,7 +1,7 @@
 import compression from 'compression';
 import cors from 'cors';
 import express from 'express';
-import helmet from 'helmet';
+import { strictTransportSecurity, xContentTypeOptions } from 'helmet';
 import { ApiError } from './http/ApiError.js';
 import { createRouter } from './http/createRouter.js';
 import { handleError } from './middleware/handleError.js';
@@ -24,10 +24,12 @@ import { routes } from './routes.js';
 export function createApp(context) {
   const { config, logger } = context;
   const app = express();
+  app.disable('x-powered-by');
   app.set('trust proxy', config.trustedProxyCount);
 
   app.use(logRequests(logger));
-  app.use(helmet());
+  // The API serves no pages, so helmet's other headers would only add bytes to each response.
+  app.use(strictTransportSecurity(), xContentTypeOptions());
   if (config.corsOrigin) {
     app.use(cors({ origin: config.corsOrigin, exposedHeaders: ['ETag'], maxAge: 7200 }));
   }

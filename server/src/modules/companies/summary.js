@@ -14,12 +14,14 @@ export const companySummarySchema = z
   })
   .meta({ id: 'CompanySummary' });
 
-/** Selects the joined `companies` row as a CompanySummary in `company`; null without a row. */
+/** The joined `companies` row as a CompanySummary. */
+export const COMPANY_SUMMARY_SQL = `json_build_object(
+  'id', companies.id, 'name', companies.name, 'type', companies.type,
+  'region', companies.region, 'logoKey', companies.logo_key)`;
+
+/** Selects COMPANY_SUMMARY_SQL as `company`; null without a row. */
 export function selectCompanySummary(database) {
   return database.raw(
-    `case when companies.id is not null then json_build_object(
-       'id', companies.id, 'name', companies.name, 'type', companies.type,
-       'region', companies.region, 'logoKey', companies.logo_key
-     ) end as company`,
+    `case when companies.id is not null then ${COMPANY_SUMMARY_SQL} end as company`,
   );
 }

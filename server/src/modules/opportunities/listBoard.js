@@ -1,44 +1,52 @@
 import { buildPage } from '../../database/fetchPage.js';
-import { selectCompanySummary } from '../companies/summary.js';
+import { COMPANY_SUMMARY_SQL } from '../companies/summary.js';
 import { ACCEPTED_COUNT_SQL } from './acceptedCount.js';
 import { buildBoardQuery } from './boardQuery.js';
 import { DISTANCE_KM_SQL } from './distance.js';
 import { buildCertificationsSql, checkQualification } from './qualification.js';
-import { SUMMARY_COLUMNS_SQL, serializeOpportunitySummary } from './serializeOpportunity.js';
 
-function serializeBoardItem(row, certifications) {
-  // V8 runs Object.assign several times faster here than an object spread.
-  return Object.assign(serializeOpportunitySummary(row), {
-    company: row.company,
-    openingCount: row.positionsNeeded - row.acceptedCount,
-    distanceKm: row.distanceKm,
-    qualification: checkQualification(certifications, row),
-    application: row.application,
-  });
+const buildTimestampSql = (column) =>
+  `to_char(${column} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+
+// This is the busiest route, so PostgreSQL builds each item: parsing one JSON value costs Node
+// far less than parsing 20 columns and converting their timestamps twice.
+function buildItemSql(hasOrigin) {
+  return `json_build_object(
+    'id', opportunities.id, 'companyId', company_id, 'kind', kind, 'title', title,
+    'region', opportunities.region,
+    'location', json_build_object('lat', lat, 'lng', lng, 'label', location_label),
+    'timeZone', time_zone,
+    'startsAt', ${buildTimestampSql('starts_at')}, 'endsAt', ${buildTimestampSql('ends_at')},
+    'positionsNeeded', positions_needed, 'positions', positions, 'requiredCerts', required_certs,
+    'pay', pay, 'urgent', urgent, 'status', status, 'company', ${COMPANY_SUMMARY_SQL},
+    'openingCount', positions_needed - ${ACCEPTED_COUNT_SQL},
+    'distanceKm', ${hasOrigin ? `round(${DISTANCE_KM_SQL} * 10) / 10` : 'null'},
+    'application', (select json_build_object('type', type, 'status', status) from applications
+                    where opportunity_id = opportunities.id and user_id = :viewerId))`;
+}
+
+function addQualification({ item, lastDate }, certifications) {
+  const { requiredCerts, positions } = item;
+  item.qualification = checkQualification(certifications, { requiredCerts, positions, lastDate });
+  return item;
 }
 
 /** Lists the open opportunities that have not ended, in one statement. */
 export async function listBoard({ database, clock }, viewerId, query) {
   const page = buildBoardQuery(query, clock.now());
-  const distanceSql = query.lat === undefined ? 'null' : `round(${DISTANCE_KM_SQL} * 10) / 10`;
 
   const { rows } = await database.raw(
-    `select ${SUMMARY_COLUMNS_SQL}, last_date, sort_value, :company ,
-       ${distanceSql} as distance_km,
-       ${ACCEPTED_COUNT_SQL} as accepted_count,
-       case when row_number() over (order by sort_value, opportunities.id) = 1
-         then ${buildCertificationsSql(':viewerId')} end as certifications,
-       (select json_build_object('type', type, 'status', status) from applications
-        where opportunity_id = opportunities.id and user_id = :viewerId) as application
+    `select ${buildCertificationsSql(':viewerId')} as certifications,
+       coalesce(json_agg(json_build_object(
+         'id', opportunities.id, 'sortValue', sort_value, 'lastDate', last_date,
+         'item', ${buildItemSql(query.lat !== undefined)}
+       ) order by sort_value, opportunities.id), '[]') as entries
      from (${page.sql}) opportunities
-     join companies on companies.id = opportunities.company_id
-     order by sort_value, opportunities.id
-     limit :rowCount`,
-    { ...page.bindings, viewerId, company: selectCompanySummary(database) },
+     join companies on companies.id = opportunities.company_id`,
+    { ...page.bindings, viewerId },
   );
 
-  const { items, nextCursor } = buildPage(rows, query.limit, 'sortValue');
-  // Only the first row carries the viewer's certifications, so that they are parsed once.
-  const certifications = rows[0]?.certifications;
-  return { items: items.map((row) => serializeBoardItem(row, certifications)), nextCursor };
+  const [{ certifications, entries }] = rows;
+  const { items, nextCursor } = buildPage(entries, query.limit, 'sortValue');
+  return { items: items.map((entry) => addQualification(entry, certifications)), nextCursor };
 }

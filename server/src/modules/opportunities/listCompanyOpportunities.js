@@ -3,7 +3,7 @@ import { PENDING_APPLICATION_COUNT_SQL } from '../applications/pendingCount.js';
 import { requireCompanyAdmin } from '../companies/access.js';
 import { selectCompanySummary } from '../companies/summary.js';
 import { ACCEPTED_COUNT_SQL } from './acceptedCount.js';
-import { SUMMARY_COLUMNS_SQL, serializeOpportunitySummary } from './serializeOpportunity.js';
+import { serializeOpportunitySummary } from './serializeOpportunity.js';
 
 function serializeCompanyListItem(row) {
   return {
@@ -23,7 +23,7 @@ export async function listCompanyOpportunities(context, userId, companyId, { sta
     .join('companies', 'companies.id', 'opportunities.companyId')
     .where({ companyId, ...(status && { status }) })
     .select(
-      database.raw(SUMMARY_COLUMNS_SQL),
+      'opportunities.*',
       selectCompanySummary(database),
       database.raw(`${ACCEPTED_COUNT_SQL} as accepted_count`),
       database.raw(`${PENDING_APPLICATION_COUNT_SQL} as pending_application_count`),

@@ -10,14 +10,6 @@ const REPORT_DETAIL_FIELDS = [
   'offerWindowMinutes',
 ];
 
-/** The columns that serializeOpportunitySummary reads. */
-export const SUMMARY_COLUMNS_SQL = `
-  opportunities.id, opportunities.company_id, opportunities.kind, opportunities.title,
-  opportunities.region, opportunities.lat, opportunities.lng, opportunities.location_label,
-  opportunities.time_zone, opportunities.starts_at, opportunities.ends_at,
-  opportunities.positions_needed, opportunities.positions, opportunities.required_certs,
-  opportunities.pay, opportunities.urgent, opportunities.status`;
-
 export function serializeOpportunitySummary(row) {
   return {
     id: row.id,
