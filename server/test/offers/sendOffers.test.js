@@ -89,7 +89,7 @@ describe('POST /opportunities/:id/offers', () => {
   it('names each ineligible member', async () => {
     const callout = await createUnsentCallout({ memberCount: 0, requiredCerts: ['FFT2'] });
     const unqualified = await createMember(callout.company, { displayName: 'Jonah Kim' });
-    const stranger = await createUser();
+    const stranger = await createUser({ displayName: 'Nora Hale' });
 
     const { body } = await sendOffers({ ...callout, members: [unqualified, stranger] }).expect(409);
 
@@ -99,7 +99,7 @@ describe('POST /opportunities/:id/offers', () => {
         displayName: 'Jonah Kim',
         reasons: [{ code: 'certification_missing', name: 'FFT2' }],
       },
-      { userId: stranger.id, displayName: null, reasons: [{ code: 'not_active_member' }] },
+      { userId: stranger.id, displayName: 'Nora Hale', reasons: [{ code: 'not_active_member' }] },
     ]);
   });
 

@@ -114,7 +114,8 @@ export const offers = {
       message: 'Offers each open spot to the next eligible member.',
     },
     live: {
-      confirmed: 'of {{count}} confirmed',
+      confirmed_one: 'of 1 confirmed',
+      confirmed_other: 'of {{count}} confirmed',
       positionProgress: '{{name}}: {{acceptedCount}} of {{neededCount}} confirmed',
       states: {
         open: 'Live',
@@ -283,7 +284,7 @@ export const offers = {
       already_offered: 'Esperando su respuesta',
       already_accepted: 'Ya confirmó',
     },
-    urgentFill: { title: 'Cobertura urgente' },
+    urgentFill: { title: 'Cubrir ya' },
     selection: {
       positions_one: '1 puesto libre',
       positions_other: '{{count}} puestos libres',
@@ -318,7 +319,8 @@ export const offers = {
       message: 'Ofrece cada puesto libre al siguiente miembro elegible.',
     },
     live: {
-      confirmed: 'de {{count}} confirmados',
+      confirmed_one: 'de 1 confirmado',
+      confirmed_other: 'de {{count}} confirmados',
       positionProgress: '{{name}}: {{acceptedCount}} de {{neededCount}} confirmados',
       states: {
         open: 'En vivo',
@@ -336,7 +338,7 @@ export const offers = {
         expired: 'Vencidas',
         cancelled: 'Canceladas',
       },
-      textUnseen: 'SMS a {{count}} sin ver',
+      textUnseen: 'SMS a {{count}}',
       sms: '{{companyName}}: tienes una oferta para {{title}}. Abre Handline para responder.',
       sendMore: 'Enviar más',
       manifest: 'Manifiesto',

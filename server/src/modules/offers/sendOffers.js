@@ -33,25 +33,34 @@ function resolvePositionCode(opportunity, positionCode) {
   });
 }
 
-async function requireEligibleMembers(context, opportunity, offers) {
-  const userIds = offers.map(({ userId }) => userId);
-  const candidates = keyBy(await listCandidates(context, opportunity, { userIds }), 'userId');
-  const members = offers
-    .map(({ userId, positionCode }) => ({
-      userId,
-      displayName: candidates[userId]?.user.displayName ?? null,
-      reasons: listReasonsForPosition(candidates[userId], positionCode),
-    }))
-    .filter(({ reasons }) => reasons.length > 0);
-  if (members.length === 0) return;
+async function createIneligibleError({ database }, exclusions) {
+  const userIds = exclusions.map(({ userId }) => userId);
+  const users = await database('users').whereIn('id', userIds).select('id', 'displayName');
+  const userById = keyBy(users, 'id');
+  const members = exclusions.map((exclusion) => ({
+    ...exclusion,
+    displayName: userById[exclusion.userId]?.displayName ?? null,
+  }));
 
   const descriptions = members.map(
     ({ userId, reasons }) => `${userId} (${reasons.map(({ code }) => code).join(', ')})`,
   );
   const names = members.map(({ displayName }) => displayName).filter(Boolean);
-  throw new ApiError(409, 'members_ineligible', `not eligible: ${descriptions.join('; ')}`, {
+  return new ApiError(409, 'members_ineligible', `not eligible: ${descriptions.join('; ')}`, {
     params: { members, names: names.join(', '), count: members.length },
   });
+}
+
+async function requireEligibleMembers(context, opportunity, offers) {
+  const userIds = offers.map(({ userId }) => userId);
+  const candidates = keyBy(await listCandidates(context, opportunity, { userIds }), 'userId');
+  const exclusions = offers
+    .map(({ userId, positionCode }) => ({
+      userId,
+      reasons: listReasonsForPosition(candidates[userId], positionCode),
+    }))
+    .filter(({ reasons }) => reasons.length > 0);
+  if (exclusions.length > 0) throw await createIneligibleError(context, exclusions);
 }
 
 /**

@@ -29,7 +29,7 @@ function PositionProgress({ opening, title }) {
     <Column gap="xs">
       {positionCode ? (
         <Row aria-hidden>
-          <Text variant="secondary" color="text" style={styles.positionName}>
+          <Text variant="secondary" color="text" style={styles.fill}>
             {name}
           </Text>
           <Text variant="label">{`${acceptedCount} / ${neededCount}`}</Text>
@@ -53,20 +53,20 @@ export function FillProgress({ opportunity, openings }) {
 
   return (
     <Card>
-      <Row>
-        <Column gap="none" fill>
-          <Text role="heading" variant="label" color="secondary">
+      <Column gap="none">
+        <Row>
+          <Text role="heading" variant="label" color="secondary" style={styles.fill}>
             {opportunity.title}
           </Text>
-          <Text variant="display" aria-live="polite">
-            {acceptedCount}
-            <Text color="secondary" style={styles.total}>
-              {` ${t('live.confirmed', { count: opportunity.positionsNeeded })}`}
-            </Text>
+          <StateBadge opportunity={opportunity} />
+        </Row>
+        <Row accessible aria-live="polite" gap="none" align="baseline" wrap>
+          <Text variant="display">{acceptedCount}</Text>
+          <Text color="secondary">
+            {` ${t('live.confirmed', { count: opportunity.positionsNeeded })}`}
           </Text>
-        </Column>
-        <StateBadge opportunity={opportunity} />
-      </Row>
+        </Row>
+      </Column>
       {openings.map((opening) => (
         <PositionProgress key={opening.positionCode} opening={opening} title={opportunity.title} />
       ))}
@@ -74,8 +74,4 @@ export function FillProgress({ opportunity, openings }) {
   );
 }
 
-const styles = StyleSheet.create({
-  positionName: { flex: 1 },
-  // Nested text inherits the count's weight and spacing, and its line height applies to the line.
-  total: { fontWeight: '400', letterSpacing: 0, lineHeight: undefined },
-});
+const styles = StyleSheet.create({ fill: { flex: 1 } });

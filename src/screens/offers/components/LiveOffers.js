@@ -42,6 +42,7 @@ function StoredBackfillSwitch({ opportunity }) {
   const update = useSetBackfill(opportunity.id);
   return (
     <BackfillSwitch
+      isCompact
       value={update.isPending ? update.variables : opportunity.backfill}
       isDisabled={update.isPending}
       onChange={update.mutate}
