@@ -25,9 +25,9 @@ const SEED_STEPS = [
 ];
 
 /** Fills an empty database with a demo season that is dated relative to the clock. */
-export function seedDatabase(context) {
-  return runTransaction(context, async (transactionContext) => {
-    const people = await seedPeople(transactionContext);
-    for (const seedStep of SEED_STEPS) await seedStep(transactionContext, people);
+export function seedDatabase(outerContext) {
+  return runTransaction(outerContext, async (context) => {
+    const people = await seedPeople(context);
+    for (const seedStep of SEED_STEPS) await seedStep(context, people);
   });
 }

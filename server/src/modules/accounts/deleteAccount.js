@@ -30,20 +30,20 @@ async function requireNoSoleOwnership({ database }, userId) {
 }
 
 /** Deletes the account. Foreign keys delete the rows that no call below handles. */
-export function deleteAccount(context, userId) {
-  return runTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
+export function deleteAccount(outerContext, userId) {
+  return runTransaction(outerContext, async (context) => {
+    const { database } = context;
 
     // The lock blocks a concurrent insert that references the user, such as an upload.
     const user = await database('users').where({ id: userId }).forUpdate().first('email');
     if (!user) return;
 
-    await requireNoSoleOwnership(transactionContext, userId);
-    await endOffers(transactionContext, { userId, cancelReason: 'account_deleted' });
-    await withdrawUserApplications(transactionContext, userId);
-    await markGearUnreturned(transactionContext, userId);
-    await deleteUserPosts(transactionContext, userId);
-    await deleteUserFiles(transactionContext, userId);
+    await requireNoSoleOwnership(context, userId);
+    await endOffers(context, { userId, cancelReason: 'account_deleted' });
+    await withdrawUserApplications(context, userId);
+    await markGearUnreturned(context, userId);
+    await deleteUserPosts(context, userId);
+    await deleteUserFiles(context, userId);
     await database('memberships').where({ invitedEmail: user.email, userId: null }).delete();
     await database('users').where({ id: userId }).delete();
   });

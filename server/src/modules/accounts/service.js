@@ -30,14 +30,14 @@ async function preparePhotoChange(context, userId, photoKey) {
   await deleteFiles(context, [user.photoKey]);
 }
 
-export function updateAccount(context, userId, changes) {
-  return runTransaction(context, async (transactionContext) => {
+export function updateAccount(outerContext, userId, changes) {
+  return runTransaction(outerContext, async (context) => {
     if (changes.photoKey !== undefined) {
-      await preparePhotoChange(transactionContext, userId, changes.photoKey);
+      await preparePhotoChange(context, userId, changes.photoKey);
     }
     if (!isEmpty(changes)) {
-      await transactionContext.database('users').where({ id: userId }).update(changes);
+      await context.database('users').where({ id: userId }).update(changes);
     }
-    return getAccount(transactionContext, userId);
+    return getAccount(context, userId);
   });
 }

@@ -64,17 +64,17 @@ async function consumeResetAttempt({ database, clock }, email) {
 }
 
 /** Sets the password, revokes every session and returns a new one. */
-export async function resetPassword(context, { email, code, password }) {
-  const reset = await consumeResetAttempt(context, email);
+export async function resetPassword(outerContext, { email, code, password }) {
+  const reset = await consumeResetAttempt(outerContext, email);
   if (!reset || !(await verify(reset.codeHash, code))) throw createInvalidCodeError();
   const passwordHash = await hash(password);
 
-  return runTransaction(context, async (transactionContext) => {
+  return runTransaction(outerContext, async (context) => {
     // Of two parallel requests with the right code, only one deletes the row.
-    const deletedCount = await transactionContext.database('passwordResets').where(reset).delete();
+    const deletedCount = await context.database('passwordResets').where(reset).delete();
     if (deletedCount === 0) throw createInvalidCodeError();
 
-    await replacePassword(transactionContext, { userId: reset.userId, passwordHash });
-    return startSession(transactionContext, reset.userId);
+    await replacePassword(context, { userId: reset.userId, passwordHash });
+    return startSession(context, reset.userId);
   });
 }

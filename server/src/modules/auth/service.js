@@ -13,12 +13,12 @@ export async function startSession(context, userId) {
   return { token: await createSession(context, userId), user: await getAccount(context, userId) };
 }
 
-export async function signUp(context, { email, password, language }, ipAddress) {
-  await consumeRateLimit(context, SIGN_UP_LIMIT, ipAddress);
+export async function signUp(outerContext, { email, password, language }, ipAddress) {
+  await consumeRateLimit(outerContext, SIGN_UP_LIMIT, ipAddress);
   const passwordHash = await hash(password);
 
-  return runTransaction(context, async (transactionContext) => {
-    const [user] = await transactionContext
+  return runTransaction(outerContext, async (context) => {
+    const [user] = await context
       .database('users')
       .insert({ email, passwordHash, language, createdAt: context.clock.now() })
       .onConflict('email')
@@ -29,8 +29,8 @@ export async function signUp(context, { email, password, language }, ipAddress) 
         fields: { email: 'already has an account' },
       });
     }
-    await notifyWaitingInvites(transactionContext, user);
-    return startSession(transactionContext, user.id);
+    await notifyWaitingInvites(context, user);
+    return startSession(context, user.id);
   });
 }
 

@@ -47,20 +47,24 @@ async function lockOwnRow({ database }, userId, id) {
 }
 
 /** Adds the certification and, with the same issuer and dates, each of `lowerCodes`. */
-export function createCertification(context, userId, { name, fileKey, lowerCodes, ...details }) {
+export function createCertification(
+  outerContext,
+  userId,
+  { name, fileKey, lowerCodes, ...details },
+) {
   validateDateOrder(details);
   validateLowerCodes(name, lowerCodes);
   const rows = [{ name, fileKey }, ...uniq(lowerCodes).map((code) => ({ name: code }))].map((row) =>
     addMatchKeys({ ...row, ...details, userId }),
   );
 
-  return runTransaction(context, async (transactionContext) => {
+  return runTransaction(outerContext, async (context) => {
     if (fileKey) {
-      await requireAttachableFile(transactionContext, { fileKey, userId, purpose: 'document' });
+      await requireAttachableFile(context, { fileKey, userId, purpose: 'document' });
     }
-    const [{ id }] = await transactionContext.database('certifications').insert(rows, ['id']);
-    await enforceRecordLimit(transactionContext, 'certifications', userId);
-    return getOwnCertification(transactionContext, userId, id);
+    const [{ id }] = await context.database('certifications').insert(rows, ['id']);
+    await enforceRecordLimit(context, 'certifications', userId);
+    return getOwnCertification(context, userId, id);
   });
 }
 
@@ -80,18 +84,18 @@ async function applyChanges(context, row, changes) {
 }
 
 /** Any changed value clears the verifications. A replaced card file is deleted. */
-export function updateCertification(context, userId, id, changes) {
-  return runTransaction(context, async (transactionContext) => {
-    const row = await lockOwnRow(transactionContext, userId, id);
-    if (!isMatch(row, changes)) await applyChanges(transactionContext, row, changes);
-    return getOwnCertification(transactionContext, userId, id);
+export function updateCertification(outerContext, userId, id, changes) {
+  return runTransaction(outerContext, async (context) => {
+    const row = await lockOwnRow(context, userId, id);
+    if (!isMatch(row, changes)) await applyChanges(context, row, changes);
+    return getOwnCertification(context, userId, id);
   });
 }
 
-export function deleteCertification(context, userId, id) {
-  return runTransaction(context, async (transactionContext) => {
-    const { fileKey } = await lockOwnRow(transactionContext, userId, id);
-    await transactionContext.database('certifications').where({ id }).delete();
-    await deleteFiles(transactionContext, [fileKey]);
+export function deleteCertification(outerContext, userId, id) {
+  return runTransaction(outerContext, async (context) => {
+    const { fileKey } = await lockOwnRow(context, userId, id);
+    await context.database('certifications').where({ id }).delete();
+    await deleteFiles(context, [fileKey]);
   });
 }

@@ -24,30 +24,30 @@ export async function listEvaluations(context, viewerId, userId, page) {
   return fetchEvaluationPage(context, userId, page);
 }
 
-export function createEvaluation(context, userId, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const { mimeType, sizeBytes } = await requireAttachableFile(transactionContext, {
+export function createEvaluation(outerContext, userId, input) {
+  return runTransaction(outerContext, async (context) => {
+    const { mimeType, sizeBytes } = await requireAttachableFile(context, {
       fileKey: input.fileKey,
       userId,
       purpose: 'document',
     });
-    const [evaluation] = await transactionContext
+    const [evaluation] = await context
       .database('evaluations')
       .insert({ ...input, userId })
       .returning('*');
-    await enforceRecordLimit(transactionContext, 'evaluations', userId);
+    await enforceRecordLimit(context, 'evaluations', userId);
     return { ...evaluation, mimeType, sizeBytes };
   });
 }
 
-export function deleteEvaluation(context, userId, id) {
-  return runTransaction(context, async (transactionContext) => {
-    const evaluation = await transactionContext.database('evaluations').where({ id }).first();
+export function deleteEvaluation(outerContext, userId, id) {
+  return runTransaction(outerContext, async (context) => {
+    const evaluation = await context.database('evaluations').where({ id }).first();
     if (!evaluation) throw createNotFoundError('evaluation', id);
     if (evaluation.userId !== userId) {
       throw createForbiddenError(`evaluation ${id} is another user's`);
     }
     // The foreign key deletes the evaluation with its file.
-    await deleteFiles(transactionContext, [evaluation.fileKey]);
+    await deleteFiles(context, [evaluation.fileKey]);
   });
 }

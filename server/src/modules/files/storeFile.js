@@ -51,9 +51,9 @@ export async function storeThumbnail(context, fileKey, { buffer, placeholderColo
  *
  * @param {import('./processUpload.js').FileContent} content
  */
-export async function storeFile(context, { userId, purpose, originalName }, content) {
+export async function storeFile(outerContext, { userId, purpose, originalName }, content) {
   const { mimeType, sizeBytes, width, height, durationSeconds, thumbnail } = content;
-  const file = await insertWithinQuota(context, {
+  const file = await insertWithinQuota(outerContext, {
     uploaderId: userId,
     purpose,
     mimeType,
@@ -62,16 +62,14 @@ export async function storeFile(context, { userId, purpose, originalName }, cont
     width,
     height,
     durationSeconds,
-    createdAt: context.clock.now(),
+    createdAt: outerContext.clock.now(),
   });
 
   try {
-    await writeOriginal(context, file.key, content);
-    if (thumbnail) await storeThumbnail(context, file.key, thumbnail);
+    await writeOriginal(outerContext, file.key, content);
+    if (thumbnail) await storeThumbnail(outerContext, file.key, thumbnail);
   } catch (error) {
-    await runTransaction(context, (transactionContext) =>
-      deleteFiles(transactionContext, [file.key]),
-    );
+    await runTransaction(outerContext, (context) => deleteFiles(context, [file.key]));
     throw error;
   }
   return file;

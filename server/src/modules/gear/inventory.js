@@ -5,23 +5,23 @@ import { requireCompanyAdmin } from '../companies/access.js';
 import { recordGearEvents } from './history.js';
 import { getGearItem, lockGearItem } from './queries.js';
 
-export function createGearItem(context, adminId, companyId, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const { database, clock } = transactionContext;
-    await requireCompanyAdmin(transactionContext, companyId, adminId);
+export function createGearItem(outerContext, adminId, companyId, input) {
+  return runTransaction(outerContext, async (context) => {
+    const { database, clock } = context;
+    await requireCompanyAdmin(context, companyId, adminId);
 
     const insertedItems = await database('gearItems')
       .insert({ ...input, companyId, createdAt: clock.now() })
       .onConflict(['companyId', 'clientRequestId'])
       .ignore()
       .returning('*');
-    await recordGearEvents(transactionContext, insertedItems, { type: 'added', adminId });
+    await recordGearEvents(context, insertedItems, { type: 'added', adminId });
 
     const { clientRequestId } = input;
     const item =
       insertedItems[0] ??
       (await database('gearItems').where({ companyId, clientRequestId }).first('id'));
-    return getGearItem(transactionContext, adminId, item.id);
+    return getGearItem(context, adminId, item.id);
   });
 }
 
@@ -50,20 +50,20 @@ function listChangeEventTypes(item, updatedItem) {
   ].filter(Boolean);
 }
 
-export function updateGearItem(context, adminId, gearItemId, changes) {
-  if (isEmpty(changes)) return getGearItem(context, adminId, gearItemId);
+export function updateGearItem(outerContext, adminId, gearItemId, changes) {
+  if (isEmpty(changes)) return getGearItem(outerContext, adminId, gearItemId);
 
-  return runTransaction(context, async (transactionContext) => {
-    const item = await lockGearItem(transactionContext, adminId, gearItemId);
-    await transactionContext
+  return runTransaction(outerContext, async (context) => {
+    const item = await lockGearItem(context, adminId, gearItemId);
+    await context
       .database('gearItems')
       .where({ id: gearItemId })
       .update(buildItemChanges(item, changes));
 
     const updatedItem = { ...item, ...changes };
     for (const type of listChangeEventTypes(item, updatedItem)) {
-      await recordGearEvents(transactionContext, [updatedItem], { type, adminId });
+      await recordGearEvents(context, [updatedItem], { type, adminId });
     }
-    return getGearItem(transactionContext, adminId, gearItemId);
+    return getGearItem(context, adminId, gearItemId);
   });
 }

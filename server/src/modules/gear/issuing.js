@@ -47,19 +47,19 @@ async function lockItemsInStock({ database }, companyId, gearItemIds) {
 }
 
 /** Issues all of `gearItemIds` to one active member, or none of them. */
-export function issueGear(context, adminId, companyId, { gearItemIds, userId, dueBack }) {
-  return runTransaction(context, async (transactionContext) => {
-    await requireCompanyAdmin(transactionContext, companyId, adminId);
-    const { companyName } = await lockActiveMembership(transactionContext, companyId, userId);
-    await lockItemsInStock(transactionContext, companyId, gearItemIds);
+export function issueGear(outerContext, adminId, companyId, { gearItemIds, userId, dueBack }) {
+  return runTransaction(outerContext, async (context) => {
+    await requireCompanyAdmin(context, companyId, adminId);
+    const { companyName } = await lockActiveMembership(context, companyId, userId);
+    await lockItemsInStock(context, companyId, gearItemIds);
 
-    const items = await transactionContext
+    const items = await context
       .database('gearItems')
       .whereIn('id', gearItemIds)
       .update({ assignedTo: userId, dueBack, overdueNotified: false })
       .returning('*');
-    await recordGearEvents(transactionContext, items, { type: 'issued', adminId });
-    await createNotifications(transactionContext, [
+    await recordGearEvents(context, items, { type: 'issued', adminId });
+    await createNotifications(context, [
       {
         userId,
         event: 'gearIssued',
@@ -68,27 +68,27 @@ export function issueGear(context, adminId, companyId, { gearItemIds, userId, du
       },
     ]);
 
-    const issuedItems = await queryGearItems(transactionContext)
+    const issuedItems = await queryGearItems(context)
       .whereIn('gearItems.id', gearItemIds)
       .orderBy('gearItems.name');
     return { items: issuedItems };
   });
 }
 
-export function returnGearItem(context, adminId, gearItemId, { condition }) {
-  return runTransaction(context, async (transactionContext) => {
-    const item = await lockGearItem(transactionContext, adminId, gearItemId);
+export function returnGearItem(outerContext, adminId, gearItemId, { condition }) {
+  return runTransaction(outerContext, async (context) => {
+    const item = await lockGearItem(context, adminId, gearItemId);
     if (!item.assignedTo && !item.unreturned) {
       throw new ApiError(409, 'gear_not_issued', `gear item ${gearItemId} is not issued`);
     }
-    await transactionContext
+    await context
       .database('gearItems')
       .where({ id: gearItemId })
       .update({ assignedTo: null, dueBack: null, unreturned: false, condition });
-    await recordGearEvents(transactionContext, [{ ...item, condition }], {
+    await recordGearEvents(context, [{ ...item, condition }], {
       type: 'returned',
       adminId,
     });
-    return getGearItem(transactionContext, adminId, gearItemId);
+    return getGearItem(context, adminId, gearItemId);
   });
 }

@@ -39,13 +39,13 @@ function buildReminders(items) {
   ];
 }
 
-function sendOverdueGearReminders(context) {
-  return runTransaction(context, async (transactionContext) => {
-    const items = await claimOverdueItems(transactionContext);
+function sendOverdueGearReminders(outerContext) {
+  return runTransaction(outerContext, async (context) => {
+    const items = await claimOverdueItems(context);
     const groups = groupBy(items, (item) => `${item.companyId} ${item.assignedTo} ${item.dueBack}`);
     const reminders = Object.values(groups).flatMap(buildReminders);
     for (const batch of chunk(reminders, NOTIFICATION_BATCH_SIZE)) {
-      await createNotifications(transactionContext, batch);
+      await createNotifications(context, batch);
     }
   });
 }

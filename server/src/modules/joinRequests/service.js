@@ -39,31 +39,30 @@ async function insertJoinRequest(context, companyId, userId) {
 }
 
 /** Asks to join the company of `code`. A worker whom it already invited accepts that invite. */
-export async function createJoinRequest(context, userId, { code, ...choices }) {
-  const company = await getCompanyByJoinCode(context, userId, code);
+export async function createJoinRequest(outerContext, userId, { code, ...choices }) {
+  const company = await getCompanyByJoinCode(outerContext, userId, code);
 
-  return runTransaction(context, async (transactionContext) => {
-    await lockRoster(transactionContext, company.id);
-    const openMembership = await findOpenMembership(transactionContext, company.id, userId);
+  return runTransaction(outerContext, async (context) => {
+    await lockRoster(context, company.id);
+    const openMembership = await findOpenMembership(context, company.id, userId);
     if (openMembership?.status === 'active') throw createAlreadyOnRosterError(openMembership);
     if (openMembership?.status === 'invited') {
-      return acceptInvite(transactionContext, userId, openMembership.id, choices);
+      return acceptInvite(context, userId, openMembership.id, choices);
     }
 
-    const membership =
-      openMembership ?? (await insertJoinRequest(transactionContext, company.id, userId));
-    await saveChoices(transactionContext, membership.id, choices);
-    return getOwnMembership(transactionContext, userId, membership.id);
+    const membership = openMembership ?? (await insertJoinRequest(context, company.id, userId));
+    await saveChoices(context, membership.id, choices);
+    return getOwnMembership(context, userId, membership.id);
   });
 }
 
-export function approveJoinRequest(context, adminId, membershipId) {
-  return runTransaction(context, async (transactionContext) => {
-    const membership = await lockAdministeredMembership(transactionContext, membershipId, adminId);
+export function approveJoinRequest(outerContext, adminId, membershipId) {
+  return runTransaction(outerContext, async (context) => {
+    const membership = await lockAdministeredMembership(context, membershipId, adminId);
     if (membership.status !== 'active') {
       requireStatus(membership, 'requested');
-      await approveMembership(transactionContext, membership);
+      await approveMembership(context, membership);
     }
-    return getRosterMember(transactionContext, membership);
+    return getRosterMember(context, membership);
   });
 }

@@ -39,10 +39,10 @@ async function removeMember(context, adminId, membership) {
 }
 
 /** A worker leaves or withdraws a request; an admin removes a member, an invite or a request. */
-export function endMembership(context, userId, membershipId) {
-  return runTransaction(context, async (transactionContext) => {
-    const membership = await lockMembership(transactionContext, membershipId, userId);
+export function endMembership(outerContext, userId, membershipId) {
+  return runTransaction(outerContext, async (context) => {
+    const membership = await lockMembership(context, membershipId, userId);
     const endForRole = membership.isOwn ? leaveRoster : removeMember;
-    await endForRole(transactionContext, userId, membership);
+    await endForRole(context, userId, membership);
   });
 }

@@ -86,20 +86,18 @@ async function findMembership(context, companyId, { userId, email }) {
 }
 
 /** Invites an account or an address. Inviting someone who asked to join approves the request. */
-export async function inviteWorker(context, adminId, companyId, { userId, email }) {
-  await requireCompanyAdmin(context, companyId, adminId);
-  await consumeRateLimit(context, INVITE_LIMIT, adminId);
+export async function inviteWorker(outerContext, adminId, companyId, { userId, email }) {
+  await requireCompanyAdmin(outerContext, companyId, adminId);
+  await consumeRateLimit(outerContext, INVITE_LIMIT, adminId);
 
-  return runTransaction(context, async (transactionContext) => {
-    await lockRoster(transactionContext, companyId);
-    let membership = await findMembership(transactionContext, companyId, { userId, email });
+  return runTransaction(outerContext, async (context) => {
+    await lockRoster(context, companyId);
+    let membership = await findMembership(context, companyId, { userId, email });
     if (membership) {
-      await inviteAgain(transactionContext, membership);
+      await inviteAgain(context, membership);
     } else {
-      [membership] = await createInvites(transactionContext, companyId, [
-        { userId, invitedEmail: email },
-      ]);
+      [membership] = await createInvites(context, companyId, [{ userId, invitedEmail: email }]);
     }
-    return getRosterMember(transactionContext, membership);
+    return getRosterMember(context, membership);
   });
 }

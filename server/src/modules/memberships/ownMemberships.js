@@ -50,39 +50,39 @@ export async function saveChoices({ database }, membershipId, choices) {
   if (!isEmpty(choices)) await database('memberships').where({ id: membershipId }).update(choices);
 }
 
-export function acceptInvite(context, userId, membershipId, choices) {
-  return runTransaction(context, async (transactionContext) => {
-    const membership = await lockOwnMembership(transactionContext, membershipId, userId);
+export function acceptInvite(outerContext, userId, membershipId, choices) {
+  return runTransaction(outerContext, async (context) => {
+    const membership = await lockOwnMembership(context, membershipId, userId);
     if (membership.status !== 'active') {
       requireStatus(membership, 'invited');
-      await activateMembership(transactionContext, membership, userId);
-      await saveChoices(transactionContext, membershipId, choices);
-      await notifyAdmins(transactionContext, membership, 'rosterInviteAccepted');
+      await activateMembership(context, membership, userId);
+      await saveChoices(context, membershipId, choices);
+      await notifyAdmins(context, membership, 'rosterInviteAccepted');
     }
-    return getOwnMembership(transactionContext, userId, membershipId);
+    return getOwnMembership(context, userId, membershipId);
   });
 }
 
-export function declineInvite(context, userId, membershipId) {
-  return runTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
-    const membership = await lockOwnMembership(transactionContext, membershipId, userId);
+export function declineInvite(outerContext, userId, membershipId) {
+  return runTransaction(outerContext, async (context) => {
+    const { database } = context;
+    const membership = await lockOwnMembership(context, membershipId, userId);
     if (membership.status !== 'declined') {
       requireStatus(membership, 'invited');
       await database('memberships')
         .where({ companyId: membership.companyId, status: 'invited' })
         .where(matchOwnMemberships(database, userId))
         .update({ status: 'declined', mailPending: false });
-      await notifyAdmins(transactionContext, membership, 'rosterInviteDeclined');
+      await notifyAdmins(context, membership, 'rosterInviteDeclined');
     }
-    return getOwnMembership(transactionContext, userId, membershipId);
+    return getOwnMembership(context, userId, membershipId);
   });
 }
 
-export function updateOwnMembership(context, userId, membershipId, choices) {
-  return runTransaction(context, async (transactionContext) => {
-    requireStatus(await lockOwnMembership(transactionContext, membershipId, userId), 'active');
-    await saveChoices(transactionContext, membershipId, choices);
-    return getOwnMembership(transactionContext, userId, membershipId);
+export function updateOwnMembership(outerContext, userId, membershipId, choices) {
+  return runTransaction(outerContext, async (context) => {
+    requireStatus(await lockOwnMembership(context, membershipId, userId), 'active');
+    await saveChoices(context, membershipId, choices);
+    return getOwnMembership(context, userId, membershipId);
   });
 }

@@ -39,9 +39,9 @@ export async function markAllNotificationsRead({ database }, userId) {
   return countUnreadNotifications({ database }, userId);
 }
 
-export async function sendTestAlert(context, userId) {
-  await consumeRateLimit(context, TEST_ALERT_LIMIT, userId);
-  await runTransaction(context, (transactionContext) =>
-    createNotifications(transactionContext, [{ userId, event: 'testAlert', targetId: userId }]),
+export async function sendTestAlert(outerContext, userId) {
+  await consumeRateLimit(outerContext, TEST_ALERT_LIMIT, userId);
+  await runTransaction(outerContext, (context) =>
+    createNotifications(context, [{ userId, event: 'testAlert', targetId: userId }]),
   );
 }

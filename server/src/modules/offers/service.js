@@ -26,12 +26,12 @@ async function getOwnOfferRow(context, offerId, userId) {
 }
 
 /** Runs a function of transitions.js in one transaction, on rows read after the locks. */
-function runTransition(context, { id, opportunityId, userId }, transition, input) {
-  return runTransaction(context, async (transactionContext) => {
-    const opportunity = await getOpportunityRow(transactionContext, opportunityId, { lock: true });
-    await lockOffers(transactionContext, { opportunityIds: [opportunityId], userIds: [userId] });
-    const offer = await getOfferRow(transactionContext, id);
-    await transition(transactionContext, { ...input, opportunity, offer });
+function runTransition(outerContext, { id, opportunityId, userId }, transition, input) {
+  return runTransaction(outerContext, async (context) => {
+    const opportunity = await getOpportunityRow(context, opportunityId, { lock: true });
+    await lockOffers(context, { opportunityIds: [opportunityId], userIds: [userId] });
+    const offer = await getOfferRow(context, id);
+    await transition(context, { ...input, opportunity, offer });
   });
 }
 
@@ -81,22 +81,19 @@ export async function listOpportunityOffers(context, opportunityId, adminId, pag
   return fetchMemberOfferPage(context, opportunity, page);
 }
 
-export function sendOpportunityOffers(context, opportunityId, adminId, body) {
+export function sendOpportunityOffers(outerContext, opportunityId, adminId, body) {
   const { userIds, positionCode, windowMinutes, backfill } = body;
   const offers = body.offers ?? uniq(userIds).map((userId) => ({ userId, positionCode }));
 
-  return runTransaction(context, async (transactionContext) => {
-    const opportunity = await getAdministeredOpportunity(
-      transactionContext,
-      opportunityId,
-      adminId,
-      { lock: true },
-    );
-    const sentOffers = await sendOffers(transactionContext, opportunity, { offers, windowMinutes });
+  return runTransaction(outerContext, async (context) => {
+    const opportunity = await getAdministeredOpportunity(context, opportunityId, adminId, {
+      lock: true,
+    });
+    const sentOffers = await sendOffers(context, opportunity, { offers, windowMinutes });
     if (backfill !== undefined) {
-      const { database } = transactionContext;
+      const { database } = context;
       await database('opportunities').where({ id: opportunityId }).update({ backfill });
     }
-    return { items: await listMemberOffers(transactionContext, opportunity, sentOffers) };
+    return { items: await listMemberOffers(context, opportunity, sentOffers) };
   });
 }

@@ -37,19 +37,17 @@ function buildReminder({ userId, name, expiresOn }, finalWarningDate) {
 }
 
 /** Covers the whole warning period, so a missed run delays a reminder and does not lose it. */
-async function sendCertificationReminders(context) {
-  const today = getCurrentDate(context);
+async function sendCertificationReminders(outerContext) {
+  const today = getCurrentDate(outerContext);
   const finalWarningDate = addCalendarDays(today, FINAL_WARNING_DAYS);
   const certifications = await listUnrenewedCertifications(
-    context,
+    outerContext,
     today,
     addCalendarDays(today, EXPIRY_WARNING_DAYS),
   );
 
   const reminders = certifications.map((row) => buildReminder(row, finalWarningDate));
-  await runTransaction(context, (transactionContext) =>
-    createNotifications(transactionContext, reminders),
-  );
+  await runTransaction(outerContext, (context) => createNotifications(context, reminders));
 }
 
 export const readinessJobs = {

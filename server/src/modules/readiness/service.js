@@ -73,12 +73,17 @@ function buildReminder({ userId, membershipId, issues }, companyName) {
 }
 
 /** Reminds every member who has an issue, at most once a day for each company. */
-export function remindMembers(context, adminId, companyId, { today = getCurrentDate(context) }) {
-  return runTransaction(context, async (transactionContext) => {
-    const { database } = transactionContext;
-    await requireCompanyAdmin(transactionContext, companyId, adminId);
+export function remindMembers(
+  outerContext,
+  adminId,
+  companyId,
+  { today = getCurrentDate(outerContext) },
+) {
+  return runTransaction(outerContext, async (context) => {
+    const { database } = context;
+    await requireCompanyAdmin(context, companyId, adminId);
     const company = await database('companies').where({ id: companyId }).first('name');
-    const members = await listMemberReadiness(transactionContext, companyId, today);
+    const members = await listMemberReadiness(context, companyId, today);
 
     // The key uses the server's date, so that a caller cannot bypass the limit through `today`.
     const deduplicationKey = `readiness:${companyId}:${getCurrentDate(context)}`;
@@ -95,7 +100,7 @@ export function remindMembers(context, adminId, companyId, { today = getCurrentD
         deduplicationKey,
       }));
 
-    await createNotifications(transactionContext, reminders);
+    await createNotifications(context, reminders);
     return { remindedCount: reminders.length };
   });
 }

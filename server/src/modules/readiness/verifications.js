@@ -59,17 +59,17 @@ async function requireMemberCertification({ database }, { companyId, certificati
 }
 
 /** Records the verification. A repeat keeps the first admin and time. */
-export function verifyCertification(context, adminId, { companyId, certificationId }) {
-  return runTransaction(context, async (transactionContext) => {
-    await requireCompanyAdmin(transactionContext, companyId, adminId);
-    await requireMemberCertification(transactionContext, { companyId, certificationId });
-    await transactionContext
+export function verifyCertification(outerContext, adminId, { companyId, certificationId }) {
+  return runTransaction(outerContext, async (context) => {
+    await requireCompanyAdmin(context, companyId, adminId);
+    await requireMemberCertification(context, { companyId, certificationId });
+    await context
       .database('verifications')
       .insert({ companyId, certificationId, verifiedBy: adminId, verifiedAt: context.clock.now() })
       .onConflict()
       .ignore();
 
-    return listVerifications(transactionContext, {
+    return listVerifications(context, {
       certificationIds: [certificationId],
       viewerId: adminId,
     })

@@ -57,19 +57,19 @@ export async function previewImport(context, companyId, entries) {
 }
 
 /** Invites the new rows. People who declined or were removed are not invited again. */
-export async function confirmImport(context, adminId, companyId, entries) {
-  const preview = await previewImport(context, companyId, entries);
+export async function confirmImport(outerContext, adminId, companyId, entries) {
+  const preview = await previewImport(outerContext, companyId, entries);
   if (preview.counts.new === 0) return preview;
-  await consumeRateLimit(context, INVITE_LIMIT, adminId, preview.counts.new);
+  await consumeRateLimit(outerContext, INVITE_LIMIT, adminId, preview.counts.new);
 
-  return runTransaction(context, async (transactionContext) => {
-    await lockRoster(transactionContext, companyId);
+  return runTransaction(outerContext, async (context) => {
+    await lockRoster(context, companyId);
     // The rows are classified again because the roster can change before the lock is held.
-    const result = await previewImport(transactionContext, companyId, entries);
+    const result = await previewImport(context, companyId, entries);
     const invitees = result.rows
       .filter(({ status }) => status === 'new')
       .map(({ email, name }) => ({ invitedEmail: email, invitedName: name || null }));
-    await createInvites(transactionContext, companyId, invitees);
+    await createInvites(context, companyId, invitees);
     return { ...result, invitedCount: invitees.length };
   });
 }
