@@ -23,6 +23,8 @@ import { rosterImportRoutes } from './modules/rosterImports/routes.js';
 import { userRoutes } from './modules/users/routes.js';
 
 export const routes = [
+  // Express tries routes in order, so the busiest one comes first.
+  ...opportunityRoutes,
   ...healthRoutes,
   ...authRoutes,
   ...accountRoutes,
@@ -36,7 +38,6 @@ export const routes = [
   ...rosterImportRoutes,
   ...joinRequestRoutes,
   ...readinessRoutes,
-  ...opportunityRoutes,
   ...applicationRoutes,
   ...offerRoutes,
   ...calloutRoutes,

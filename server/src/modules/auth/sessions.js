@@ -19,11 +19,13 @@ export async function createSession({ database, clock }, userId) {
   return token;
 }
 
-export function findSessionUser({ database, clock }, token) {
-  return database('sessions')
-    .where('tokenHash', hashToken(token))
-    .where('expiresAt', '>', clock.now())
-    .first('userId as id', 'id as sessionId');
+export async function findSessionUser({ database, clock }, token) {
+  // Every request runs this, so it skips the query builder.
+  const { rows } = await database.raw(
+    'select user_id as id, id as session_id from sessions where token_hash = ? and expires_at > ?',
+    [hashToken(token), clock.now()],
+  );
+  return rows[0];
 }
 
 export async function revokeSession({ database }, sessionId) {

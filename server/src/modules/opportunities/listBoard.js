@@ -18,7 +18,8 @@ function buildItemSql(hasOrigin) {
     'timeZone', time_zone,
     'startsAt', ${buildTimestampSql('starts_at')}, 'endsAt', ${buildTimestampSql('ends_at')},
     'positionsNeeded', positions_needed, 'positions', positions, 'requiredCerts', required_certs,
-    'pay', pay, 'urgent', urgent, 'status', status, 'company', ${COMPANY_SUMMARY_SQL},
+    'pay', pay, 'urgent', urgent, 'status', status,
+    'company', (select ${COMPANY_SUMMARY_SQL} from companies where companies.id = company_id),
     'openingCount', positions_needed - ${ACCEPTED_COUNT_SQL},
     'distanceKm', ${hasOrigin ? `round(${DISTANCE_KM_SQL} * 10) / 10` : 'null'},
     'application', (select json_build_object('type', type, 'status', status) from applications
@@ -41,8 +42,7 @@ export async function listBoard({ database, clock }, viewerId, query) {
          'id', opportunities.id, 'sortValue', sort_value, 'lastDate', last_date,
          'item', ${buildItemSql(query.lat !== undefined)}
        ) order by sort_value, opportunities.id), '[]') as entries
-     from (${page.sql}) opportunities
-     join companies on companies.id = opportunities.company_id`,
+     from (${page.sql}) opportunities`,
     { ...page.bindings, viewerId },
   );
 

@@ -20,28 +20,32 @@ export const userSearchResultSchema = z
   })
   .meta({ id: 'UserSearchResult' });
 
-/** Matches a whole email address, or every word of `search` within the display name. */
-export function searchUsers({ database }, { search, ...page }) {
-  const query = database('users').select(
-    'id',
-    'displayName',
-    'photoKey',
-    'yearsExperience',
-    database.raw(`home_base ->> 'label' as home_base_label`),
-  );
+function selectMatches(database, search) {
+  const query = database('users').select('id', 'searchName');
+  if (search.includes('@')) return query.where({ email: search });
 
-  if (search.includes('@')) {
-    query.where({ email: search });
-  } else {
-    for (const word of search.split(/\s+/, MAX_SEARCH_WORD_COUNT)) {
-      query.whereRaw('search_name like fold_text(?)', [buildContainsPattern(word)]);
-    }
+  for (const word of search.split(/\s+/, MAX_SEARCH_WORD_COUNT)) {
+    query.whereRaw('search_name like fold_text(?)', [buildContainsPattern(word)]);
   }
+  return query;
+}
 
-  return fetchPage(query, page, {
-    sortColumn: 'displayName',
+/** Matches a whole email address, or every word of `search` within the display name. */
+export async function searchUsers({ database }, { search, ...page }) {
+  // The page is chosen from the (search_name, id) index alone; only its rows are then read.
+  const { items: matches, nextCursor } = await fetchPage(selectMatches(database, search), page, {
+    sortColumn: 'searchName',
     idColumn: 'id',
-    sortField: 'displayName',
+    sortField: 'searchName',
     direction: 'asc',
   });
+  const items = await database('users')
+    .whereIn(
+      'id',
+      matches.map(({ id }) => id),
+    )
+    .orderBy(['searchName', 'id'])
+    .select('id', 'displayName', 'photoKey', 'yearsExperience')
+    .select(database.raw(`home_base ->> 'label' as home_base_label`));
+  return { items, nextCursor };
 }
