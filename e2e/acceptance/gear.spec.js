@@ -8,6 +8,7 @@ test('an admin adds, issues and takes back an item', async ({ server, openApp })
   await openTab(page, 'Rosters');
   await page.getByRole('radio', { name: 'Gear' }).click();
 
+  await getText(page, 'No gear yet').waitFor();
   await pressButton(page, 'Add item');
   await fillField(page, 'Name', 'BK radio');
   await pressButton(page, 'Save');

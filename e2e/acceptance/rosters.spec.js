@@ -95,7 +95,7 @@ test('a worker joins through a shared link and the admin approves', async ({ ser
   await expect(getText(workerPage, 'Waiting for approval')).toBeVisible();
 
   const adminPage = await openApp(company.owner);
-  await pressButton(adminPage, '1 person asked to join');
+  await pressButton(adminPage, '1 join request');
   await pressButton(adminPage, 'Approve Marisol Reyes');
 
   await expect(getText(workerPage, 'Choose the positions you want')).toBeVisible();

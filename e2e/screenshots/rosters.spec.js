@@ -68,7 +68,7 @@ defineScreenshots("a company's roster", async ({ server, users, openApp, capture
   await getText(page, translate('No matches', 'Sin resultados')).waitFor();
   await capture(page, 'roster-no-matches');
   await pressButton(page, translate('Show everyone', 'Ver a todos'));
-  await pressRow(page, translate('asked to join', 'pidieron unirse'));
+  await pressRow(page, translate('join requests', 'solicitudes'));
   await capture(page, 'roster-requests');
 
   await openLink(page, `members/${await findMembershipId(server, 'colby.renner@example.com')}`);

@@ -2,7 +2,7 @@ import { useApiMutation } from '../hooks/useApiMutation';
 import { useApiQuery } from '../hooks/useApiQuery';
 import { createCallout, createProposal, getCalloutDefaults } from '../services/calloutService';
 
-export const calloutKeys = {
+const calloutKeys = {
   defaults: (companyId) => ['calloutDefaults', companyId],
   proposal: (companyId, input) => ['calloutProposal', companyId, input],
 };

@@ -4,9 +4,10 @@ import { useApiList, useApiQuery } from '../hooks/useApiQuery';
 import { createCrew, deleteCrew, getCrew, listCrews, updateCrew } from '../services/crewService';
 import { getToday } from '../utils/dates';
 import { getPhoneTimeZone } from '../utils/getPhoneTimeZone';
+import { findListItem } from './findListItem';
 
 // `dates` is `{ firstDate, lastDate }`, or undefined for a standard assignment that starts today.
-export const crewKeys = {
+const crewKeys = {
   lists: (dates) => ['crews', dates ?? 'today'],
   list: (companyId, dates) => [...crewKeys.lists(dates), companyId],
   detail: (crewId, dates) => ['crew', crewId, dates ?? 'today'],
@@ -35,11 +36,7 @@ export function useCrew(crewId, dates) {
 
 /** Returns the crew's item of a cached list for the same `dates`. It has no `members`. */
 export function useCachedCrewSummary(crewId, dates) {
-  return useQueryClient()
-    .getQueriesData({ queryKey: crewKeys.lists(dates) })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === crewId);
+  return findListItem(useQueryClient(), crewKeys.lists(dates), crewId);
 }
 
 /** Updates the crew, or creates one without `crewId`. */

@@ -10,8 +10,9 @@ import {
   returnGearItem,
   updateGearItem,
 } from '../services/gearService';
+import { findListItem } from './findListItem';
 
-export const gearKeys = {
+const gearKeys = {
   lists: ['gear', 'list'],
   list: (companyId, filters) => ['gear', 'list', companyId, filters],
   item: (gearItemId) => ['gear', 'item', gearItemId],
@@ -32,22 +33,16 @@ export function useHeldGear() {
   return useApiList({ queryKey: gearKeys.held, fetchPage: listHeldGear });
 }
 
-/** Returns the item from a cached list, with an empty history. */
-function findListedItem(queryClient, gearItemId) {
-  const item = queryClient
-    .getQueriesData({ queryKey: gearKeys.lists })
-    .flatMap(([, list]) => list?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === gearItemId);
-  return item && { ...item, history: [] };
-}
-
+/** Until the detail arrives, `data` is the item from a cached list, with an empty history. */
 export function useGearItem(gearItemId) {
   const queryClient = useQueryClient();
   return useApiQuery({
     queryKey: gearKeys.item(gearItemId),
     queryFn: () => getGearItem(gearItemId),
-    placeholderData: () => findListedItem(queryClient, gearItemId),
+    placeholderData: () => {
+      const item = findListItem(queryClient, gearKeys.lists, gearItemId);
+      return item && { ...item, history: [] };
+    },
   });
 }
 

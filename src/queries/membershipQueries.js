@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../hooks/useApiMutation';
-import { POLL_INTERVAL_MS, useApiList, useApiQuery } from '../hooks/useApiQuery';
+import { useApiList, useApiQuery } from '../hooks/useApiQuery';
 import {
   acceptInvite,
   createJoinRequest,
@@ -10,6 +10,8 @@ import {
   listMemberships,
   updateMembership,
 } from '../services/membershipService';
+import { getListPollInterval } from './getListPollInterval';
+import { mapListItems } from './mapListItems';
 
 const membershipKeys = {
   list: ['memberships'],
@@ -20,7 +22,7 @@ export function useMemberships() {
   return useApiList({
     queryKey: membershipKeys.list,
     fetchPage: (cursor) => listMemberships({ cursor }),
-    refetchInterval: POLL_INTERVAL_MS,
+    refetchInterval: getListPollInterval,
     meta: { isPinned: true },
   });
 }
@@ -40,18 +42,10 @@ export function useJoinCodeCompany(code) {
 /** Returns a function that replaces a cached membership, or removes it when given null. */
 function useReplaceCachedMembership() {
   const queryClient = useQueryClient();
-  return (membershipId, replacement) => {
-    const replaceInPage = (page) => ({
-      ...page,
-      items: page.items
-        .map((item) => (item.id === membershipId ? replacement : item))
-        .filter(Boolean),
-    });
-    queryClient.setQueryData(
-      membershipKeys.list,
-      (data) => data && { ...data, pages: data.pages.map(replaceInPage) },
+  return (membershipId, replacement) =>
+    mapListItems(queryClient, membershipKeys.list, (items) =>
+      items.map((item) => (item.id === membershipId ? replacement : item)).filter(Boolean),
     );
-  };
 }
 
 export function useAcceptInvite(membershipId, options) {

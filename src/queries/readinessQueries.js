@@ -10,7 +10,7 @@ import {
 } from '../services/readinessService';
 import { getToday } from '../utils/dates';
 
-export const readinessKeys = {
+const readinessKeys = {
   list: (companyId, issueType) => ['readiness', companyId, issueType ?? 'all'],
   companyChecklist: (companyId) => ['checklist', companyId],
   workerChecklist: ['checklist', 'worker'],

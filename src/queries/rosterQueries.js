@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../hooks/useApiMutation';
-import { POLL_INTERVAL_MS, useApiList, useApiQuery } from '../hooks/useApiQuery';
+import { useApiList, useApiQuery } from '../hooks/useApiQuery';
 import {
   approveJoinRequest,
   disableJoinCode,
@@ -12,6 +12,8 @@ import {
   rotateJoinCode,
 } from '../services/rosterService';
 import { getToday } from '../utils/dates';
+import { findListItem } from './findListItem';
+import { getListPollInterval } from './getListPollInterval';
 
 // Each poll requests every loaded page, so one page holds a typical roster.
 const PAGE_SIZE = 100;
@@ -24,7 +26,7 @@ const rosterKeys = {
 };
 
 /** @param {{ search?, status?, certification?, range? }} filters `range` defaults to today. */
-export function useRoster(companyId, filters) {
+export function useRoster(companyId, filters, options) {
   const { search, status, certification, range } = filters;
   return useApiList({
     queryKey: rosterKeys.list(companyId, filters),
@@ -38,19 +40,15 @@ export function useRoster(companyId, filters) {
         limit: PAGE_SIZE,
         cursor,
       }),
-    refetchInterval: POLL_INTERVAL_MS,
     // The previous rows stay while a search is typed; other filters would show wrong rows.
     placeholderData: (previousData) => (search ? previousData : undefined),
     meta: { isTransient: Boolean(search) },
+    ...options,
   });
 }
 
-function findCachedMember(queryClient, membershipId) {
-  return queryClient
-    .getQueriesData({ queryKey: rosterKeys.lists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === membershipId);
+export function useLiveRoster(companyId, filters) {
+  return useRoster(companyId, filters, { refetchInterval: getListPollInterval });
 }
 
 /** Until the detail arrives, `data` is the member's row from a cached roster. */
@@ -59,7 +57,7 @@ export function useRosterMember(membershipId) {
   return useApiQuery({
     queryKey: rosterKeys.member(membershipId),
     queryFn: () => getRosterMember(membershipId),
-    initialData: () => findCachedMember(queryClient, membershipId),
+    initialData: () => findListItem(queryClient, rosterKeys.lists, membershipId),
     initialDataUpdatedAt: 0,
   });
 }

@@ -78,9 +78,6 @@ export const gear = {
     issue: {
       title: 'Issue gear',
       chooseMember: 'Choose a member',
-      searchMembers: 'Search members',
-      noMembersTitle: 'No members found',
-      noMembersMessage: 'Gear goes only to active members of your roster.',
       items: 'In stock',
       noStockTitle: 'Nothing in stock',
       noStockMessage: 'Add an item, or take one back, before you issue it.',
@@ -185,9 +182,6 @@ export const gear = {
     issue: {
       title: 'Entregar equipo',
       chooseMember: 'Elige a un miembro',
-      searchMembers: 'Buscar miembros',
-      noMembersTitle: 'No se encontraron miembros',
-      noMembersMessage: 'El equipo solo se entrega a miembros activos de tu plantilla.',
       items: 'En bodega',
       noStockTitle: 'No hay nada en bodega',
       noStockMessage: 'Agrega o recibe un artículo antes de entregarlo.',

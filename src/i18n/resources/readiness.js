@@ -72,7 +72,7 @@ export const readiness = {
   es: {
     title: 'Preparación',
     counts: {
-      available: 'Libres',
+      available: 'Disponibles',
       assigned: 'Asignados',
       expiring: 'Por vencer',
       label:

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, getVisibleData, QueryList, Screen } from '../../components';
 import { SCREENS } from '../../constants/screens';
 import { useCachedCrewSummary, useCrew } from '../../queries/crewQueries';
+import { buildSection } from '../../utils/buildSection';
 import { CrewCard } from './components/CrewCard';
 import { CrewDatesChip } from './components/CrewDatesChip';
 import { CrewMemberRow } from './components/CrewMemberRow';
-import { buildSection } from '../../utils/buildSection';
 
 /** Those who cannot go come first, because they explain a shortage. */
 function groupMembers({ members, positions }, t) {

@@ -13,7 +13,12 @@ function CalloutSteps({ companyId, crewId, defaults, crews }) {
   const closeReview = useCallback(() => setIsReviewing(false), []);
   const resources = [...crews.map(buildCrewResource), ...listTemplateResources(i18n.language)];
   const initialResource = resources.find(({ id }) => id === crewId) ?? resources[0];
-  const draft = useCalloutDraft({ companyId, defaults, initialResource });
+  const draft = useCalloutDraft({
+    companyId,
+    defaults,
+    initialResource,
+    onStepBack: isReviewing ? closeReview : undefined,
+  });
 
   return isReviewing ? (
     <ReviewStep draft={draft} onBack={closeReview} />

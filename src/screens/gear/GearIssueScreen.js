@@ -14,6 +14,7 @@ import {
   SectionHeader,
   SelectableRow,
 } from '../../components';
+import { SCREENS } from '../../constants/screens';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useUnsavedChangesPrompt } from '../../hooks/useUnsavedChangesPrompt';
 import { useCompanyGear, useGearItem, useIssueGear } from '../../queries/gearQueries';
@@ -41,7 +42,7 @@ function InitialItemRow({ gearItemId, ...rowProps }) {
   return item ? <StockRow item={item} {...rowProps} /> : null;
 }
 
-export function GearIssueScreen({ route }) {
+export function GearIssueScreen({ navigation, route }) {
   const { companyId, userId, gearItemIds: initialIds = [] } = route.params;
   const { t } = useTranslation('gear');
   const [searchText, setSearchText] = useState('');
@@ -127,6 +128,14 @@ export function GearIssueScreen({ route }) {
       icon="cube"
       title={t('issue.noStockTitle')}
       message={t('issue.noStockMessage')}
+      actions={[
+        {
+          icon: 'add',
+          label: t('list.add'),
+          variant: 'secondary',
+          onPress: () => navigation.navigate(SCREENS.GEAR_EDIT, { companyId }),
+        },
+      ]}
     />
   );
   const count = selectedIds.length;

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Screen, SearchField, Column } from '../../components';
+import { StyleSheet, View } from 'react-native';
+import { Screen, SearchField } from '../../components';
 import { SPACING } from '../../constants/tokens';
 import { getFieldLimits } from '../../utils/fieldRules';
 import { EmailInvite } from './components/EmailInvite';
@@ -25,7 +26,7 @@ export function InviteScreen({ route }) {
 
   return (
     <Screen title={t('invite.title')}>
-      <Column style={{ paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm }}>
+      <View style={styles.search}>
         <SearchField
           placeholder={t('invite.searchPlaceholder')}
           inputMode="email"
@@ -33,8 +34,12 @@ export function InviteScreen({ route }) {
           value={text}
           onChange={setText}
         />
-      </Column>
+      </View>
       {renderBody()}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  search: { paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

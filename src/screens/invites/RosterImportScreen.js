@@ -21,7 +21,6 @@ export function RosterImportScreen({ route }) {
   const openTab = useOpenTab();
   const [text, setText] = useState('');
   const [errors, setErrors] = useState({});
-  const closeForm = useUnsavedChangesPrompt(text.trim() !== '');
 
   const preview = usePreviewImport(companyId, {
     onError: (error, source) => {
@@ -29,6 +28,9 @@ export function RosterImportScreen({ route }) {
       if (isInputError) setErrors({ [source.bytes ? 'file' : 'text']: translateError(error) });
       return isInputError;
     },
+  });
+  const closeForm = useUnsavedChangesPrompt(text.trim() !== '', {
+    onStepBack: preview.data ? preview.reset : undefined,
   });
   const confirmation = useConfirmImport(companyId, {
     successMessage: ({ invitedCount }) => t('import.sent', { count: invitedCount }),
@@ -66,11 +68,7 @@ export function RosterImportScreen({ route }) {
       );
     return (
       <Screen title={t('import.previewTitle')} onBack={preview.reset} footer={footer}>
-        <ImportPreview
-          preview={preview.data}
-          fileName={preview.variables.fileName}
-          onBack={preview.reset}
-        />
+        <ImportPreview preview={preview.data} fileName={preview.variables.fileName} />
       </Screen>
     );
   }

@@ -61,7 +61,7 @@ export function ReadinessScreen({ navigation, route }) {
             icon="notifications"
             label={t('remindAll', { count: attentionCount })}
             isLoading={reminder.isPending}
-            onPress={reminder.mutate}
+            onPress={() => reminder.mutate()}
           />
         ) : null
       }

@@ -1,4 +1,5 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { CommonActions, StackActions } from '@react-navigation/native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { differenceInDays } from 'date-fns';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { pressButton, pressElement } from '../../../../test/support/pressElement';
@@ -32,8 +33,10 @@ function buildProposal(firefighterIds = ['eli', 'nora']) {
   };
 }
 
+const screenSpy = jest.fn((props) => <NewCalloutScreen {...props} />);
+
 function renderNewCallout(responses) {
-  return renderScreen(NewCalloutScreen, {
+  return renderScreen(screenSpy, {
     params: { companyId: 'company-1' },
     account: buildAdminAccount(),
     responses: {
@@ -142,6 +145,18 @@ describe('NewCalloutScreen', () => {
     await openReview();
 
     await pressButton('Back');
+
+    expect(await screen.findByLabelText('Incident name')).toHaveDisplayValue('Dry Creek Fire');
+  });
+
+  it.each([
+    ['the back gesture', StackActions.pop()],
+    ["Android's back button", CommonActions.goBack()],
+  ])('returns from the review to the first step on %s', async (_name, action) => {
+    await openReview();
+    const [{ navigation }] = screenSpy.mock.lastCall;
+
+    act(() => navigation.dispatch(action));
 
     expect(await screen.findByLabelText('Incident name')).toHaveDisplayValue('Dry Creek Fire');
   });

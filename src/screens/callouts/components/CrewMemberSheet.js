@@ -5,6 +5,7 @@ import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useCrews } from '../../../queries/crewQueries';
 import { useRoster } from '../../../queries/rosterQueries';
 import { joinDetails } from '../../../utils/text';
+import { describePositions } from '../../rosters/memberPositions';
 import { MemberSheet } from './MemberSheet';
 
 /** Chooses a crew's `users` from the roster, with a filter for each of its `positions`. */
@@ -20,12 +21,11 @@ export function CrewMemberSheet({ companyId, crewId, positions, users, onChange,
     const otherUsers = users.filter(({ id }) => id !== user.id);
     const isSelected = otherUsers.length < users.length;
     const otherCrew = otherCrews.find(({ memberIds }) => memberIds.includes(user.id));
-    const heldCodes = heldPositions.filter(({ isTrainee }) => !isTrainee).map(({ code }) => code);
     return (
       <SelectableRow
         leading={<Avatar user={user} />}
         title={name}
-        subtitle={joinDetails(...heldCodes)}
+        subtitle={describePositions(heldPositions, t)}
         badge={otherCrew ? <Badge icon="people" label={otherCrew.name} /> : null}
         isSelected={isSelected}
         onPress={() => onChange(isSelected ? otherUsers : [...users, user])}

@@ -15,7 +15,10 @@ function MemberSearch({ onSearch }) {
   return <SearchField placeholder={t('selection.search')} value={text} onChange={changeText} />;
 }
 
-/** A searchable sheet for choosing members. Other props go to its QueryList. */
+/**
+ * A searchable sheet for choosing members. With `selectedCount` it is a multiple choice that ends
+ * with a Done button. Other props go to its QueryList.
+ */
 export function MemberSheet({ title, filters, selectedCount, onSearch, onClose, ...listProps }) {
   const { t } = useTranslation('callouts');
   return (
@@ -29,7 +32,11 @@ export function MemberSheet({ title, filters, selectedCount, onSearch, onClose, 
           {filters}
         </>
       }
-      footer={<Button label={t('picker.done', { count: selectedCount })} onPress={onClose} />}
+      footer={
+        selectedCount === undefined ? null : (
+          <Button label={t('picker.done', { count: selectedCount })} onPress={onClose} />
+        )
+      }
       onClose={onClose}
     >
       <QueryList

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { buildSection } from '../../../utils/buildSection';
 import { groupCandidates } from '../../offers/candidateGroups';
 import { CandidateRow } from '../../offers/components/CandidateRow';
-import { buildSection } from '../../../utils/buildSection';
 import { MemberSheet } from './MemberSheet';
 
 /** Every member for one position of the proposal: the eligible ones in the server's order. */

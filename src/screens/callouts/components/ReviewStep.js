@@ -11,7 +11,6 @@ import {
   SwitchRow,
 } from '../../../components';
 import { SPACING } from '../../../constants/tokens';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { useFormat } from '../../../hooks/useFormat';
 import { CandidateRow } from '../../offers/components/CandidateRow';
 import { PositionSheet } from './PositionSheet';
@@ -68,7 +67,6 @@ export function ReviewStep({ draft, onBack }) {
   const { t } = useTranslation('callouts');
   const { formatCertification } = useFormat();
   const [openCode, setOpenCode] = useState(null);
-  useBackButton(onBack);
   const { proposalQuery, offers, setSelected } = draft;
   const proposal = getVisibleData(proposalQuery) ?? { positions: [], candidates: [] };
 

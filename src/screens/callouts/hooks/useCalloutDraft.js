@@ -21,13 +21,13 @@ const EMPTY_INCIDENT = {
 };
 
 /** The state that both steps of a new callout share, and the request that sends it. */
-export function useCalloutDraft({ companyId, defaults, initialResource }) {
+export function useCalloutDraft({ companyId, defaults, initialResource, onStepBack }) {
   const { t } = useTranslation('offers');
   const navigation = useNavigation();
   const { haptics } = usePlatform();
   const clientRequestId = useClientRequestId();
   const form = useForm({ defaultValues: EMPTY_INCIDENT });
-  const closeForm = useUnsavedChangesPrompt(form.formState.isDirty);
+  const closeForm = useUnsavedChangesPrompt(form.formState.isDirty, { onStepBack });
   const location = useWatch({ control: form.control, name: 'location' });
   const [resource, setResource] = useState(initialResource);
   const { terms, changeTerms } = useCalloutTerms(defaults, location);

@@ -1,8 +1,9 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildAdminAccount, buildCompany, buildUser } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, createPage } from '../../../../test/support/stubApi';
-import { GearList } from '../components/GearList';
+import { GearSegment } from '../components/GearSegment';
 import { GearEditScreen } from '../GearEditScreen';
 import { GearIssueScreen } from '../GearIssueScreen';
 import { GearItemScreen } from '../GearItemScreen';
@@ -11,7 +12,6 @@ import { MyGearScreen } from '../MyGearScreen';
 const LIST_ROUTE = 'GET /companies/company-1/gear';
 const ISSUE_ROUTE = 'POST /companies/company-1/gear/issue';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const pressCheckbox = async (name) =>
   userEvent.press(await screen.findByRole('checkbox', { name }));
 
@@ -38,14 +38,14 @@ function renderAdminScreen(Component, params, responses) {
   });
 }
 
-describe('GearList', () => {
-  const CompanyGear = () => <GearList companyId="company-1" />;
+describe('GearSegment', () => {
+  const CompanyGear = () => <GearSegment company={buildCompany()} segment="gear" />;
 
   it('distinguishes no matches from no gear', async () => {
     await renderAdminScreen(CompanyGear, {}, { [LIST_ROUTE]: createPage([]) });
     await screen.findByText('No gear yet');
 
-    await pressCheckbox('Overdue');
+    await userEvent.press(screen.getByRole('radio', { name: 'Overdue' }));
 
     expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });

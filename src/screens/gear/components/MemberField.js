@@ -1,55 +1,34 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import {
-  Avatar,
-  EmptyState,
-  ListRow,
-  PickerField,
-  QueryList,
-  SearchField,
-  Sheet,
-} from '../../../components';
+import { Avatar, ListRow, PickerField } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useRoster } from '../../../queries/rosterQueries';
 import { useUserProfile } from '../../../queries/userQueries';
-import { joinDetails } from '../../../utils/text';
+import { MemberSheet } from '../../callouts/components/MemberSheet';
+import { describePositions } from '../../rosters/memberPositions';
 
-function MemberList({ companyId, onSelect }) {
+function HolderSheet({ companyId, title, onSelect, onClose }) {
   const { t } = useTranslation('gear');
   const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const search = useDebouncedValue(searchText.trim() || undefined);
   const query = useRoster(companyId, { status: 'active', search });
 
   const renderMember = ({ userId, user, name, positions }) => (
     <ListRow
       leading={<Avatar user={user} />}
       title={name}
-      subtitle={joinDetails(
-        ...positions.filter(({ isTrainee }) => !isTrainee).map(({ code }) => code),
-      )}
+      subtitle={describePositions(positions, t)}
       onPress={() => onSelect({ userId, name })}
     />
   );
 
   return (
-    <QueryList
+    <MemberSheet
+      title={title}
       query={query}
-      header={
-        <SearchField
-          placeholder={t('issue.searchMembers')}
-          value={searchText}
-          onChange={setSearchText}
-        />
-      }
       renderItem={renderMember}
-      empty={
-        <EmptyState
-          isCompact
-          icon="people"
-          title={t('issue.noMembersTitle')}
-          message={t('issue.noMembersMessage')}
-        />
-      }
+      onSearch={setSearchText}
+      onClose={onClose}
     />
   );
 }
@@ -82,14 +61,12 @@ export function MemberField({ companyId, value, onChange, ...fieldProps }) {
         <PickerField text={value?.name} {...pickerProps} />
       )}
       {isOpen ? (
-        <Sheet
+        <HolderSheet
+          companyId={companyId}
           title={fieldProps.label}
-          isTall
-          isScrollable={false}
+          onSelect={selectMember}
           onClose={() => setIsOpen(false)}
-        >
-          <MemberList companyId={companyId} onSelect={selectMember} />
-        </Sheet>
+        />
       ) : null}
     </>
   );

@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse } from '../../../../test/support/stubApi';
 import { RosterImportScreen } from '../RosterImportScreen';
@@ -13,8 +14,6 @@ const PREVIEW = {
   counts: { new: 1, existing: 0, duplicate: 0, invalid: 1 },
   invitedCount: 0,
 };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderImport({ response = PREVIEW, platform } = {}) {
   return renderScreen(RosterImportScreen, {

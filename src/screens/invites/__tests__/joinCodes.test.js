@@ -1,5 +1,6 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAccount, buildAdminAccount, buildCompany } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse } from '../../../../test/support/stubApi';
 import { JoinCodeScreen } from '../JoinCodeScreen';
@@ -8,7 +9,6 @@ import { JoinRosterScreen } from '../JoinRosterScreen';
 
 const CODE = 'K7RM4WXP';
 const LINK = `handline://join/${CODE}`;
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderJoinRoster(lookupResponse) {
   return renderScreen(JoinRosterScreen, {

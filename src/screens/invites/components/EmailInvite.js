@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Column, IconTile, Row, ScrollBody, Text } from '../../../components';
+import { Button, Card, Column, ScrollBody, Text } from '../../../components';
 import { useInviteWorker } from '../../../queries/rosterQueries';
 import { getFieldRules } from '../../../utils/fieldRules';
 
@@ -14,14 +14,12 @@ export function EmailInvite({ companyId, email, onSent }) {
   return (
     <ScrollBody>
       <Card>
-        <Row gap="md">
-          <IconTile icon="mail-outline" size={44} />
-          <Column gap="none" fill>
-            <Text variant="bodyStrong">{email}</Text>
-            <Text variant="secondary">{t(isValid ? 'invite.emailHint' : 'validation.email')}</Text>
-          </Column>
-        </Row>
+        <Column gap="xs">
+          <Text variant="bodyStrong">{email}</Text>
+          <Text variant="secondary">{t(isValid ? 'invite.emailHint' : 'validation.email')}</Text>
+        </Column>
         <Button
+          icon="paper-plane"
           label={t('invite.send')}
           isDisabled={!isValid}
           isLoading={invite.isPending}

@@ -11,7 +11,6 @@ import {
   QueryList,
   Text,
 } from '../../../components';
-import { useBackButton } from '../../../hooks/useBackButton';
 import { joinDetails } from '../../../utils/text';
 
 const ROW_BADGES = {
@@ -45,9 +44,8 @@ function ImportRow({ row }) {
   );
 }
 
-export function ImportPreview({ preview, fileName, onBack }) {
+export function ImportPreview({ preview, fileName }) {
   const { t } = useTranslation('invites');
-  useBackButton(onBack);
   const [selectedStatus, setSelectedStatus] = useState(null);
   const { rows, counts } = preview;
   const presentStatuses = ROW_STATUSES.filter((status) => counts[status] > 0);
@@ -76,7 +74,7 @@ export function ImportPreview({ preview, fileName, onBack }) {
           {presentStatuses.map((status) => (
             <Chip
               key={status}
-              label={joinDetails(t(`import.statuses.${status}`), counts[status])}
+              label={`${t(`import.statuses.${status}`)} ${counts[status]}`}
               isSelected={status === selectedStatus}
               onPress={() => setSelectedStatus(status === selectedStatus ? null : status)}
             />

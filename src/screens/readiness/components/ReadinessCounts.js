@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Card, getVisibleData, Icon, Row, Text, Touchable } from '../../../components';
+import { Card, Column, getVisibleData, Icon, Row, Text } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { SPACING } from '../../../constants/tokens';
+import { useStyles } from '../../../hooks/useStyles';
 import { useReadiness } from '../../../queries/readinessQueries';
 
 const COLOR_BY_COUNT = { available: 'success', assigned: 'accent', expiring: 'warning' };
@@ -12,37 +13,36 @@ const COLOR_BY_COUNT = { available: 'success', assigned: 'accent', expiring: 'wa
 export function ReadinessCounts({ companyId }) {
   const { t } = useTranslation('readiness');
   const navigation = useNavigation();
+  const styles = useStyles(createStyles);
   const counts = getVisibleData(useReadiness(companyId))?.counts;
 
   return (
-    <Touchable
+    <Card
+      isPadded={false}
       aria-label={counts ? t('counts.label', counts) : t('title')}
       onPress={() => navigation.navigate(SCREENS.READINESS, { companyId })}
     >
-      <Row align="stretch">
-        {Object.entries(COLOR_BY_COUNT).map(([name, color]) => (
-          <Card key={name} isPadded={false} style={styles.tile}>
-            <Row justify="space-between" gap="none">
-              <Text variant="screenTitle" color={counts ? color : 'muted'} numberOfLines={1}>
-                {counts?.[name] ?? '–'}
-              </Text>
-              {name === 'expiring' ? <Icon name="chevron-forward" size={16} color="muted" /> : null}
-            </Row>
+      <Row gap="none" style={styles.row}>
+        {Object.entries(COLOR_BY_COUNT).map(([name, color], index) => (
+          <Column key={name} gap="none" style={[styles.count, index > 0 && styles.divided]}>
+            <Text variant="heading" color={counts ? color : 'muted'} numberOfLines={1}>
+              {counts?.[name] ?? '–'}
+            </Text>
             <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
               {t(`counts.${name}`)}
             </Text>
-          </Card>
+          </Column>
         ))}
+        <Icon name="chevron-forward" size={16} color="muted" />
       </Row>
-    </Touchable>
+    </Card>
   );
 }
 
-const styles = StyleSheet.create({
-  tile: {
-    flex: 1,
-    paddingVertical: SPACING.sm,
-    paddingLeft: SPACING.md,
-    paddingRight: SPACING.xs,
-  },
-});
+const createStyles = ({ colors }) =>
+  StyleSheet.create({
+    row: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+    // Each column starts at the width of its label, so that the longest label is not truncated.
+    count: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md },
+    divided: { borderLeftWidth: 1, borderColor: colors.border },
+  });

@@ -1,10 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { getToday } from '../../../utils/dates';
+import { MemberAvatar } from '../components/MemberAvatar';
 import { RostersScreen } from '../RostersScreen';
 import { buildRosterMember } from './records';
+
+jest.mock('../components/MemberAvatar', () => ({ MemberAvatar: jest.fn(() => null) }));
 
 const ROSTER_ROUTE = 'GET /companies/company-1/roster';
 
@@ -42,8 +45,37 @@ it.each([
 it('filters to the join requests', async () => {
   const { listRequests } = await renderRoster([], 2);
 
-  await userEvent.press(await screen.findByText('2 people asked to join'));
+  await userEvent.press(await screen.findByText('2 join requests'));
 
   expect(await screen.findByText('No matches')).toBeOnTheScreen();
   expect(listRequests(ROSTER_ROUTE).at(-1).params.status).toBe('requested');
+});
+
+it('offers to add people instead of a callout while the roster is empty', async () => {
+  await renderRoster([]);
+
+  expect(await screen.findByRole('button', { name: 'Add people' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'New callout' })).not.toBeOnTheScreen();
+});
+
+it("re-renders only the changed member's row after a poll", async () => {
+  let availability = 'available';
+  const listMembers = () =>
+    createPage([
+      buildRosterMember({ id: 'first' }),
+      buildRosterMember({ id: 'changed', availability }),
+      buildRosterMember({ id: 'last' }),
+    ]);
+  const { queryClient } = await renderScreen(RostersScreen, {
+    account: buildAdminAccount(),
+    responses: { [ROSTER_ROUTE]: listMembers },
+  });
+  await screen.findAllByText('Marisol Reyes');
+  MemberAvatar.mockClear();
+
+  availability = 'tentative';
+  await act(() => queryClient.refetchQueries({ queryKey: ['roster'] }));
+
+  await screen.findByText('Tentative');
+  expect(MemberAvatar.mock.calls.map(([{ member }]) => member.id)).toEqual(['changed']);
 });

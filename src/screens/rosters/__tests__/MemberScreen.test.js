@@ -1,10 +1,9 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { buildAdminAccount } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { MemberScreen } from '../MemberScreen';
 import { buildRosterMember } from './records';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderMember(overrides) {
   return renderScreen(MemberScreen, {

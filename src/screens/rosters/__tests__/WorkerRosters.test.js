@@ -1,6 +1,7 @@
 import { screen, userEvent, within } from '@testing-library/react-native';
 import { format } from 'date-fns';
 import { buildAccount } from '../../../../test/support/records';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
 import { getToday } from '../../../utils/dates';
@@ -9,7 +10,6 @@ import { buildCalendar, buildMembership } from './records';
 
 const ACCEPT_ROUTE = 'POST /memberships/membership-1/accept';
 const todayLabel = format(new Date(), 'MMM d, yyyy');
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderRosters({ memberships = [], calendar, phone = null } = {}) {
   return renderScreen(RostersScreen, {

@@ -40,7 +40,7 @@ export function MemberLinks({ member }) {
         <Section
           icon="hammer-outline"
           title={t('member.gearOut')}
-          action={isActive ? issueGear : undefined}
+          action={isActive ? { ...issueGear, label: t('gear:item.issue') } : undefined}
         >
           <RowGroup>
             {issuedGear.map(({ id, name }) => (

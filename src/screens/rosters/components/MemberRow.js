@@ -4,33 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Button, IconText, ListRow } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { useApproveJoinRequest } from '../../../queries/rosterQueries';
-import { findCertification } from '../../../utils/catalog';
-import { joinDetails } from '../../../utils/text';
+import { describePositions } from '../memberPositions';
 import { MemberAvatar } from './MemberAvatar';
 import { MemberBadge } from './MemberBadge';
 
-const MAX_POSITION_COUNT = 3;
-
-/** Omits a position that ranks below a qualified one, such as FFT2 beside FFT1. */
-function listHighestPositions(positions) {
-  const lowerCodes = positions
-    .filter(({ isTrainee }) => !isTrainee)
-    .flatMap(({ code }) => findCertification(code).lowerCodes);
-  return positions.filter(({ code }) => !lowerCodes.includes(code));
-}
-
 function describeMember({ user, name, email, positions }, t) {
-  if (!user) return name === email ? t('member.invitedByEmail') : email;
-  if (positions.length === 0) return t('member.noPositions');
-
-  const labels = listHighestPositions(positions).map(({ code, isTrainee }) =>
-    isTrainee ? t('member.trainee', { code }) : code,
-  );
-  const hiddenCount = labels.length - MAX_POSITION_COUNT;
-  return (
-    joinDetails(...labels.slice(0, MAX_POSITION_COUNT)) +
-    (hiddenCount > 0 ? ` +${hiddenCount}` : '')
-  );
+  if (user) return describePositions(positions, t);
+  return name === email ? t('member.invitedByEmail') : email;
 }
 
 function ApproveButton({ membershipId, name }) {

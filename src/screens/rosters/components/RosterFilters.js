@@ -9,7 +9,7 @@ export const DEFAULT_FILTERS = { status: 'current' };
 
 const STATUSES = ['current', 'active', 'invited', 'requested', 'declined', 'removed'];
 
-export function RosterFilters({ filters, onChange }) {
+export function RosterFilters({ filters, joinRequestCount, onChange }) {
   const { t } = useTranslation('rosters');
   const { formatDateRange, formatCertificationCode } = useFormat();
   const [sheetName, setSheetName] = useState(null);
@@ -48,6 +48,15 @@ export function RosterFilters({ filters, onChange }) {
       <ChipRow>
         {chips[0].isSelected ? (
           <Chip icon="close" label={t('actions.clear')} onPress={() => onChange(DEFAULT_FILTERS)} />
+        ) : null}
+        {joinRequestCount > 0 && !chips[0].isSelected ? (
+          <Chip
+            role="button"
+            isSelected
+            icon="hand-left-outline"
+            label={t('company.joinRequests', { count: joinRequestCount })}
+            onPress={() => applyFilter({ status: 'requested' })}
+          />
         ) : null}
         {chips.map(({ name, ...chipProps }) => (
           <Chip key={name} role="button" onPress={() => setSheetName(name)} {...chipProps} />
