@@ -81,7 +81,7 @@ test('an urgent job is filled, from sign-up to the accepted offer', async ({ ope
   await getRow(workerPages[0], 'You have an offer').click();
   await pressButton(workerPages[0], 'Accept');
 
-  await expect(getText(workerPages[0], 'You’re confirmed')).toBeVisible();
+  await expect(getText(workerPages[0], "You're confirmed")).toBeVisible();
   await expect(getText(adminPage, '1 of 1 confirmed')).toBeVisible();
   await expect(getText(adminPage, 'Filled', { exact: true })).toBeVisible();
   await expect(getRow(adminPage, /^Ada Whitehorse/)).toContainText('Accepted');

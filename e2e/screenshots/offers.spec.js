@@ -23,7 +23,7 @@ defineScreenshots('offer detail', async ({ server, users, openApp, capture, tran
   await pressButton(page, translate('Keep offer', 'Conservar oferta'));
 
   await pressButton(page, translate('Accept', 'Aceptar'));
-  await page.getByText(translate('You’re confirmed', 'Tu puesto está confirmado')).waitFor();
+  await page.getByText(translate("You're confirmed", 'Tu puesto está confirmado')).waitFor();
   await capture(page, 'offer-accepted');
 
   await database('offers').where({ id: otherOffer.id }).update({ cancelReason: 'position_filled' });

@@ -12,7 +12,7 @@ import {
 // A worker's signal is often weak, and changes also arrive as notifications.
 const ASSIGNMENT_POLL_INTERVAL_MS = 15_000;
 
-export const assignmentKeys = {
+const assignmentKeys = {
   own: ['assignments', 'own'],
   detail: (offerId) => ['assignments', 'detail', offerId],
   history: (userId) => ['assignments', 'history', userId],
@@ -28,8 +28,58 @@ function buildDetailOptions(offerId) {
   return {
     queryKey: assignmentKeys.detail(offerId),
     queryFn: () => getAssignment(offerId),
-    meta: { isPinned: true },
+    meta: { isPinnedUntilEnd: true },
   };
+}
+
+/** Returns what an accepted `offer` tells of its assignment: no contact, crew, messages or cards. */
+function buildAssignment(offer) {
+  const { id, opportunityId, positionCode, startsAt, endsAt, company, opportunity } = offer;
+  return {
+    id,
+    opportunityId,
+    positionCode,
+    startsAt,
+    endsAt,
+    company,
+    opportunity,
+    stage: 'confirmed',
+    title: opportunity.incidentName ?? opportunity.title,
+    timeZone: opportunity.timeZone,
+    reportTimeZone: opportunity.reportTimeZone ?? opportunity.timeZone,
+    contact: null,
+    crewMates: [],
+    messages: [],
+    certifications: [],
+  };
+}
+
+function updateOwnAssignments(queryClient, updateItems) {
+  queryClient.setQueryData(assignmentKeys.own, (page) => ({
+    nextCursor: null,
+    items: updateItems(page?.items ?? []),
+  }));
+}
+
+/** Caches the assignment of an accepted `offer`, in case the signal is lost before the next read. */
+export function addAssignment(queryClient, offer) {
+  if (queryClient.getQueryData(assignmentKeys.detail(offer.id))) return;
+
+  const assignment = buildAssignment(offer);
+  queryClient.setQueryData(assignmentKeys.detail(offer.id), assignment);
+  updateOwnAssignments(queryClient, (items) => [
+    ...items.filter(({ id }) => id !== offer.id),
+    assignment,
+  ]);
+}
+
+/** Marks the cached assignment of a withdrawn offer as cancelled. */
+export function cancelAssignment(queryClient, offerId) {
+  queryClient.setQueryData(
+    assignmentKeys.detail(offerId),
+    (assignment) => assignment && { ...assignment, stage: 'cancelled' },
+  );
+  updateOwnAssignments(queryClient, (items) => items.filter(({ id }) => id !== offerId));
 }
 
 export function useOwnAssignments() {

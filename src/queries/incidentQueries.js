@@ -12,7 +12,7 @@ import {
   setIncidentContact,
 } from '../services/incidentService';
 
-export const incidentKeys = {
+const incidentKeys = {
   active: (companyId) => ['incidents', 'active', companyId],
   detail: (opportunityId) => ['incidents', 'detail', opportunityId],
   extension: (opportunityId, endsAt) => ['incidents', 'extension', opportunityId, endsAt],

@@ -3,7 +3,7 @@ import { useApiMutation } from '../hooks/useApiMutation';
 import { useApiQuery } from '../hooks/useApiQuery';
 import { addGuest, deleteGuest, getManifest, updateGuest } from '../services/manifestService';
 
-export const manifestKeys = { detail: (opportunityId) => ['manifests', opportunityId] };
+const manifestKeys = { detail: (opportunityId) => ['manifests', opportunityId] };
 
 export function useManifest(opportunityId) {
   return useApiQuery({

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { areIntervalsOverlapping } from 'date-fns';
 import { useApiMutation } from '../hooks/useApiMutation';
 import { POLL_INTERVAL_MS, useApiQuery } from '../hooks/useApiQuery';
 import {
@@ -13,6 +14,7 @@ import {
   withdrawOffer,
 } from '../services/offerService';
 import { updateOpportunity } from '../services/opportunityService';
+import { addAssignment, cancelAssignment } from './assignmentQueries';
 
 // A new offer arrives by push; this poll covers a worker who has switched offer alerts off.
 const PENDING_POLL_INTERVAL_MS = 30_000;
@@ -56,22 +58,53 @@ export function useOffer(offerId) {
   });
 }
 
-function useOwnOfferMutation(mutationFn, options) {
-  const queryClient = useQueryClient();
-  return useApiMutation({
-    mutationFn,
-    updateCache: (offer) => storeOffer(queryClient, offer),
-    ...options,
-  });
+const getInterval = ({ startsAt, endsAt }) => ({ start: startsAt, end: endsAt });
+
+/** Repeats in the cache what the server did: accepting cancels the overlapping pending offers. */
+function cancelOverlappingOffers(queryClient, acceptedOffer) {
+  const pendingOffers = queryClient.getQueryData(offerKeys.pending)?.items ?? [];
+  pendingOffers
+    .filter((offer) => areIntervalsOverlapping(getInterval(offer), getInterval(acceptedOffer)))
+    .forEach((offer) =>
+      storeOffer(queryClient, {
+        ...offer,
+        status: 'cancelled',
+        cancelReason: 'committed_elsewhere',
+      }),
+    );
 }
 
 /** `mutate` takes 'accept' or 'decline'. */
 export function useAnswerOffer(offerId, options) {
-  return useOwnOfferMutation((answer) => answerOffer(offerId, answer), options);
+  const queryClient = useQueryClient();
+
+  function updateCache(offer) {
+    storeOffer(queryClient, offer);
+    if (offer.status !== 'accepted') return;
+    cancelOverlappingOffers(queryClient, offer);
+    addAssignment(queryClient, offer);
+  }
+
+  return useApiMutation({
+    mutationFn: (answer) => answerOffer(offerId, answer),
+    updateCache,
+    ...options,
+  });
 }
 
 export function useWithdrawOffer(offerId, options) {
-  return useOwnOfferMutation((values) => withdrawOffer(offerId, values), options);
+  const queryClient = useQueryClient();
+
+  function updateCache(offer) {
+    storeOffer(queryClient, offer);
+    cancelAssignment(queryClient, offerId);
+  }
+
+  return useApiMutation({
+    mutationFn: (values) => withdrawOffer(offerId, values),
+    updateCache,
+    ...options,
+  });
 }
 
 export function useCandidates(opportunityId, options) {

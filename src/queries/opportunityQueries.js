@@ -10,6 +10,7 @@ import {
   listOpportunities,
   updateOpportunity,
 } from '../services/opportunityService';
+import { findListItem } from './findListItem';
 
 export const opportunityKeys = {
   lists: ['opportunities', 'list'],
@@ -30,10 +31,14 @@ export const opportunityKeys = {
  */
 export function useOpportunityBoard(filters, origin = {}) {
   const isSearch = Boolean(filters.search);
+  // When the phone gets no position fix, the list of its last position stays until the next read.
+  const deviceState = useQueryClient().getQueryState(opportunityKeys.board(filters, 'device'));
   return useApiList({
     queryKey: opportunityKeys.board(filters, origin.source),
     fetchPage: (cursor) => listOpportunities({ ...filters, ...origin.point, cursor }),
     enabled: !origin.isPending,
+    initialData: origin.source === 'homeBase' ? deviceState?.data : undefined,
+    initialDataUpdatedAt: deviceState?.dataUpdatedAt,
     placeholderData: isSearch ? keepPreviousData : undefined,
     meta: { isTransient: isSearch },
   });
@@ -46,21 +51,13 @@ export function useCompanyOpportunities(companyId, status) {
   });
 }
 
-function findListItem(queryClient, opportunityId) {
-  return queryClient
-    .getQueriesData({ queryKey: opportunityKeys.lists })
-    .flatMap(([, data]) => data?.pages ?? [])
-    .flatMap((page) => page.items)
-    .find(({ id }) => id === opportunityId);
-}
-
 /** While `isPlaceholderData`, `data` is a list item: it lacks the description and viewer fields. */
 export function useOpportunity(opportunityId, options) {
   const queryClient = useQueryClient();
   return useApiQuery({
     queryKey: opportunityKeys.detail(opportunityId),
     queryFn: () => getOpportunity(opportunityId),
-    placeholderData: () => findListItem(queryClient, opportunityId),
+    placeholderData: () => findListItem(queryClient, opportunityKeys.lists, opportunityId),
     ...options,
   });
 }

@@ -27,7 +27,6 @@ export const assignments = {
     banner: { upcoming: 'Your next assignment', running: "You're on assignment" },
     assignment: {
       title: 'Assignment',
-      report: 'Report at {{time}}',
       onMyWay: 'On my way',
       changeTime: 'Change time',
       arrived: 'Arrived',
@@ -214,7 +213,6 @@ export const assignments = {
     banner: { upcoming: 'Tu próxima asignación', running: 'Estás en una asignación' },
     assignment: {
       title: 'Asignación',
-      report: 'Cita: {{time}}',
       onMyWay: 'En camino',
       changeTime: 'Otra hora',
       arrived: 'Llegué',
@@ -235,7 +233,7 @@ export const assignments = {
       incidentNumber: 'N.º de incidente',
       requestNumber: 'N.º de solicitud',
       location: 'Lugar',
-      reportTo: 'Presentarse en',
+      reportTo: 'Punto de reunión',
       reportTime: 'Hora de la cita',
       dates: 'Fechas',
     },

@@ -8,8 +8,9 @@ import { LocationCard } from '../location/components/LocationCard';
 import { AnswerNotices } from './components/AnswerNotices';
 import { OfferActions } from './components/OfferActions';
 import { OfferHero } from './components/OfferHero';
+import { OfferIncident } from './components/OfferIncident';
 import { OfferOutcome } from './components/OfferOutcome';
-import { IncidentSummary, OfferSchedule } from './components/OfferSchedule';
+import { OfferSchedule } from './components/OfferSchedule';
 import { useMarkOfferSeen } from './hooks/useMarkOfferSeen';
 import { getCurrentStatus } from './offerTime';
 
@@ -35,7 +36,7 @@ function OfferDetail({ offerId }) {
   return (
     <Screen
       title={t('offer.title')}
-      hasHero={Boolean(offer)}
+      hasHero
       query={query}
       footer={isOwnOffer ? <OfferActions offer={offer} status={status} answer={answer} /> : null}
     >
@@ -58,7 +59,7 @@ function OfferDetail({ offerId }) {
             {opportunity.description ? (
               <Text color="secondary">{opportunity.description}</Text>
             ) : null}
-            <IncidentSummary opportunity={opportunity} />
+            <OfferIncident opportunity={opportunity} />
           </ScrollBody>
         )}
       </QueryView>

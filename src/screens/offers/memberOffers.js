@@ -1,14 +1,21 @@
-export const OFFER_STATUSES = ['sent', 'accepted', 'declined', 'expired', 'cancelled'];
+/** In the order of the live list, which starts with those that need the admin's attention. */
+export const MEMBER_STATUSES = ['sent', 'accepted', 'released', 'declined', 'expired', 'cancelled'];
+
+/** A released member's offer stays accepted, but no longer fills a position. */
+export function getMemberStatus({ status, releasedAt }) {
+  return status === 'accepted' && releasedAt ? 'released' : status;
+}
 
 export function isUnseen(offer) {
   return offer.status === 'sent' && !offer.seenAt;
 }
 
-/** Returns `offers` with those that need the admin's attention first. */
+const getStatusIndex = (offer) => MEMBER_STATUSES.indexOf(getMemberStatus(offer));
+
 export function sortMemberOffers(offers) {
   return [...offers].sort(
     (first, second) =>
-      OFFER_STATUSES.indexOf(first.status) - OFFER_STATUSES.indexOf(second.status) ||
+      getStatusIndex(first) - getStatusIndex(second) ||
       isUnseen(second) - isUnseen(first) ||
       first.user.displayName.localeCompare(second.user.displayName),
   );

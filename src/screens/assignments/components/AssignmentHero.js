@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Avatar, Column, Hero, IconText, ProgressBar, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { joinDetails } from '../../../utils/text';
+import { HeroProgress, PositionHero } from '../../offers/components/PositionHero';
 import { useScheduleProgress } from '../hooks/useScheduleProgress';
 import { ACTIVE_STAGES, isActive } from '../stages';
 
@@ -24,54 +23,24 @@ function AssignmentProgress({ assignment }) {
       : t(`ownStages.${stage}`);
 
   return (
-    <Column gap="sm">
-      <Row justify="space-between" wrap>
-        <IconText icon={PHASE_ICONS[phase]} variant="label" color="onHeaderAccent">
-          {label}
-        </IconText>
-        <Text variant="secondary" color="onHeaderSecondary">
-          {stageLabel}
-        </Text>
-      </Row>
-      <ProgressBar
-        label={isReporting ? stageLabel : label}
-        segments={[{ value, color: 'brand' }]}
-        total={total}
-        trackColor="headerTrack"
-      />
-    </Column>
+    <HeroProgress
+      icon={PHASE_ICONS[phase]}
+      label={label}
+      detail={stageLabel}
+      value={value}
+      total={total}
+    />
   );
 }
 
 export function AssignmentHero({ assignment }) {
-  const { formatCertification, formatPay } = useFormat();
   const { company, title, positionCode, opportunity, stage } = assignment;
   const pay =
     opportunity.positions.find(({ code }) => code === positionCode)?.pay ?? opportunity.pay;
-  const terms = joinDetails(
-    positionCode && formatCertification(positionCode),
-    pay && formatPay(pay),
-  );
 
   return (
-    <Hero>
-      <Row>
-        <Avatar company={company} size={24} />
-        <Column fill>
-          <Text variant="label" color="onHeaderSecondary">
-            {company.name}
-          </Text>
-        </Column>
-      </Row>
-      <Column gap="md">
-        <Column gap="none">
-          <Text role="heading" variant="screenTitle" color="onHeader">
-            {title}
-          </Text>
-          {terms ? <Text color="onHeaderSecondary">{terms}</Text> : null}
-        </Column>
-        {stage === 'cancelled' ? null : <AssignmentProgress assignment={assignment} />}
-      </Column>
-    </Hero>
+    <PositionHero company={company} title={title} positionCode={positionCode} pay={pay}>
+      {stage === 'cancelled' ? null : <AssignmentProgress assignment={assignment} />}
+    </PositionHero>
   );
 }

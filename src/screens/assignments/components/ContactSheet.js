@@ -1,10 +1,9 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField } from '../../../components';
+import { Button, FormField, FormSheet } from '../../../components';
 import { useSetIncidentContact } from '../../../queries/incidentQueries';
 import { getFieldRules } from '../../../utils/fieldRules';
 import { getPhoneRules, PHONE_INPUT_PROPS } from '../../profile/phoneInput';
-import { FormSheet } from './FormSheet';
 
 export function ContactSheet({ incident: { id, contact }, onClose }) {
   const { t } = useTranslation('assignments');

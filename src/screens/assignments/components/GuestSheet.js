@@ -1,6 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField, SelectField } from '../../../components';
+import { Button, FormField, FormSheet, SelectField } from '../../../components';
 import { useClientRequestId } from '../../../hooks/useClientRequestId';
 import { useFormat } from '../../../hooks/useFormat';
 import { useDeleteGuest, useSaveGuest } from '../../../queries/manifestQueries';
@@ -8,7 +8,6 @@ import { confirmAction } from '../../../store/overlayStore';
 import { POSITIONS } from '../../../utils/catalog';
 import { getFieldRules } from '../../../utils/fieldRules';
 import { getPhoneRules, PHONE_INPUT_PROPS } from '../../profile/phoneInput';
-import { FormSheet } from './FormSheet';
 
 // These numbers are other people's, so the phone must not offer the user's own.
 const PHONE_PROPS = { ...PHONE_INPUT_PROPS, autoComplete: 'off' };

@@ -1,11 +1,10 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Button, FormField } from '../../../components';
+import { Button, FormField, FormSheet } from '../../../components';
 import { useClientRequestId } from '../../../hooks/useClientRequestId';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useSendCrewMessage } from '../../../queries/incidentQueries';
 import { getFieldRules } from '../../../utils/fieldRules';
-import { FormSheet } from './FormSheet';
 
 export function MessageSheet({ incident, onClose }) {
   const { t } = useTranslation('assignments');

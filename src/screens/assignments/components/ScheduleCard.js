@@ -1,60 +1,51 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, IconTile, ListRow, RowGroup } from '../../../components';
-import { useFormat } from '../../../hooks/useFormat';
 import { useLinks } from '../../../hooks/useLinks';
-import { splitTimestamp } from '../../../utils/dates';
-import { joinDetails } from '../../../utils/text';
-import { countAssignmentDays } from '../assignmentDays';
+import { DatesRow, ReportRow } from '../../offers/components/ScheduleRows';
 import { useAddToCalendar } from '../hooks/useAddToCalendar';
-import { isActive } from '../stages';
+import { isActive, isAwaitingCheckIn } from '../stages';
+
+function ContactRow({ contact, companyName }) {
+  const { t } = useTranslation('assignments');
+  const { callPhone } = useLinks();
+  return (
+    <ListRow
+      leading={<IconTile icon="person-outline" />}
+      title={contact.name}
+      subtitle={contact.phone ?? t('assignment.contact', { company: companyName })}
+      action={
+        contact.phone ? (
+          <IconButton
+            isOutlined
+            icon="call-outline"
+            color="accent"
+            label={t('call', { name: contact.name })}
+            onPress={() => callPhone(contact.phone)}
+          />
+        ) : null
+      }
+    />
+  );
+}
 
 /** When the worker reports, how long the assignment lasts and whom to call. */
 export function ScheduleCard({ assignment }) {
   const { t } = useTranslation('assignments');
-  const { formatDate, formatSchedule, formatTime } = useFormat();
-  const { callPhone } = useLinks();
   const addToCalendar = useAddToCalendar();
-  const { startsAt, reportTimeZone, stage, contact, company, opportunity } = assignment;
+  const { startsAt, reportTimeZone, contact, company, opportunity } = assignment;
   const reportLocation = opportunity.reportLocation ?? opportunity.location;
-  const isCurrent = isActive(assignment);
+  const calendarProps = {
+    actionLabel: t('addToCalendar.action'),
+    onPress: () => addToCalendar(assignment),
+  };
 
   return (
     <RowGroup>
-      {isCurrent && stage !== 'checked_in' ? (
-        <ListRow
-          leading={<IconTile icon="alarm-outline" />}
-          title={t('assignment.report', { time: formatTime(startsAt, reportTimeZone) })}
-          subtitle={joinDetails(
-            formatDate(splitTimestamp(startsAt, reportTimeZone).date, 'weekday'),
-            reportLocation.label,
-          )}
-        />
+      {isAwaitingCheckIn(assignment) ? (
+        <ReportRow reportAt={startsAt} timeZone={reportTimeZone} subtitle={reportLocation.label} />
       ) : null}
-      <ListRow
-        leading={<IconTile icon="calendar-outline" />}
-        title={formatSchedule(assignment)}
-        subtitle={joinDetails(
-          t('time.days', { count: countAssignmentDays(assignment) }),
-          isCurrent && t('addToCalendar.action'),
-        )}
-        onPress={isCurrent ? () => addToCalendar(assignment) : undefined}
-      />
-      <ListRow
-        leading={<IconTile icon="person-outline" />}
-        title={contact.name}
-        subtitle={contact.phone ?? t('assignment.contact', { company: company.name })}
-        action={
-          contact.phone ? (
-            <IconButton
-              isOutlined
-              icon="call-outline"
-              color="accent"
-              label={t('call', { name: contact.name })}
-              onPress={() => callPhone(contact.phone)}
-            />
-          ) : null
-        }
-      />
+      <DatesRow schedule={assignment} {...(isActive(assignment) && calendarProps)} />
+      {contact ? <ContactRow contact={contact} companyName={company.name} /> : null}
     </RowGroup>
   );
 }

@@ -8,7 +8,7 @@ import { joinDetails } from '../../../utils/text';
 
 function buildEvent({ title, company, startsAt, endsAt, reportTimeZone, opportunity, contact }) {
   const { label, lat, lng } = opportunity.reportLocation ?? opportunity.location;
-  const noteLines = [joinDetails(contact.name, contact.phone), opportunity.description];
+  const noteLines = [joinDetails(contact?.name, contact?.phone), opportunity.description];
   return {
     title: joinDetails(title, company.name),
     location: `${label} (${lat}, ${lng})`,

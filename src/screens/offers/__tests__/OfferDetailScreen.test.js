@@ -8,7 +8,7 @@ import { OfferDetailScreen } from '../OfferDetailScreen';
 
 const GET_OFFER = 'GET /offers/offer-1';
 const ACCEPT = 'POST /offers/offer-1/accept';
-const CONFIRMED = 'You’re confirmed';
+const CONFIRMED = "You're confirmed";
 
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
@@ -88,7 +88,7 @@ it('says that an accept which never arrived is not confirmed', async () => {
 
   await pressButton('Accept');
 
-  expect(await screen.findByText('Your answer isn’t confirmed')).toBeOnTheScreen();
+  expect(await screen.findByText("Your answer isn't confirmed")).toBeOnTheScreen();
 });
 
 it('does not send an offline accept after reconnecting', async () => {

@@ -105,6 +105,21 @@ describe('selection', () => {
     expect(await screen.findByText('Eligible (2)')).toBeOnTheScreen();
   });
 
+  it('selects no more members than one request can send to', async () => {
+    await renderSelection(Array.from({ length: 501 }, (_, index) => buildCandidate(`M${index}`)));
+
+    await userEvent.press(await screen.findByText('Select all'));
+
+    expect(screen.getByText('Send 500 offers')).toBeOnTheScreen();
+  });
+
+  it('names the incident of the same company that a member is assigned to', async () => {
+    const reasons = [{ code: 'already_assigned', name: 'Elk Fire' }];
+    await renderSelection([buildCandidate('Luis', { eligible: false, reasons })]);
+
+    expect(await screen.findByText('Assigned to Elk Fire')).toBeOnTheScreen();
+  });
+
   it('leads to Invite when the roster is empty', async () => {
     const { getCurrentRoute } = await renderSelection([]);
 
@@ -192,6 +207,15 @@ describe('live view', () => {
 
     await waitFor(() => expect(screen.getByText('Declined')).toBeOnTheScreen());
     expect(Avatar.mock.calls.map(([{ user }]) => user.displayName)).toEqual(['Dana Silva']);
+  });
+
+  it('does not count a released member as accepted', async () => {
+    const now = new Date().toISOString();
+    const offer = buildMemberOffer({ status: 'accepted', answeredAt: now, releasedAt: now });
+    await renderLiveView({ [GET_OFFERS]: buildOfferPage([offer]) });
+
+    expect(await screen.findByRole('radio', { name: 'Released 1' })).toBeOnTheScreen();
+    expect(screen.queryByText(/Accepted/)).toBeNull();
   });
 
   it('leads to the manifest when the crew is full', async () => {

@@ -20,12 +20,21 @@ it('asks for a reason', async () => {
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
 
+it('asks before it discards a typed reason', async () => {
+  await renderSheet();
+  await userEvent.paste(screen.getByLabelText('Reason'), 'Truck broke down');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
+});
+
 it('sends the reason', async () => {
   const { listRequests } = await renderSheet();
   await userEvent.paste(screen.getByLabelText('Reason'), 'Truck broke down');
 
   await pressWithdraw();
 
-  await screen.findByText('You withdrew.');
+  await screen.findByText('You withdrew');
   expect(listRequests(WITHDRAW)).toMatchObject([{ body: { reason: 'Truck broke down' } }]);
 });

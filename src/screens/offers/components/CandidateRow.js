@@ -1,6 +1,8 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, SelectableRow } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Avatar, Badge, Row, SelectableRow } from '../../../components';
+import { SPACING } from '../../../constants/tokens';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../utils/text';
 import { canFillPosition, listPositionReasons } from '../candidateGroups';
@@ -56,12 +58,15 @@ export const CandidateRow = memo(function CandidateRow({
         t('selection.seasons', { count: yearsExperience }),
         positionsOfInterest.includes(positionCode) && t('selection.interested'),
       )}
-      badge={
-        hasBadge ? (
-          <CandidateBadge candidate={candidate} otherPositionCode={otherPositionCode} />
-        ) : null
-      }
       isSelected={isSelected}
-    />
+    >
+      {hasBadge ? (
+        <Row style={styles.badge}>
+          <CandidateBadge candidate={candidate} otherPositionCode={otherPositionCode} />
+        </Row>
+      ) : null}
+    </SelectableRow>
   );
 });
+
+const styles = StyleSheet.create({ badge: { marginTop: SPACING.xs } });

@@ -5,17 +5,17 @@ import { ActionSheet, Chip, ChipRow, EmptyState, QueryList, Screen } from '../..
 import { SCREENS } from '../../../constants/screens';
 import { useSetBackfill } from '../../../queries/offerQueries';
 import { useMemberOfferActions } from '../hooks/useMemberOfferActions';
-import { OFFER_STATUSES, sortMemberOffers } from '../memberOffers';
+import { getMemberStatus, MEMBER_STATUSES, sortMemberOffers } from '../memberOffers';
 import { getReportTimeZone } from '../offerTime';
 import { BackfillSwitch } from './BackfillSwitch';
 import { FillProgress } from './FillProgress';
 import { LiveActions } from './LiveActions';
 import { MemberOfferRow } from './MemberOfferRow';
 
-const FILTERS = ['all', ...OFFER_STATUSES];
+const FILTERS = ['all', ...MEMBER_STATUSES];
 
 function filterOffers(offers, filter) {
-  return filter === 'all' ? offers : offers.filter(({ status }) => status === filter);
+  return filter === 'all' ? offers : offers.filter((offer) => getMemberStatus(offer) === filter);
 }
 
 function StatusFilter({ offers, value, onChange }) {

@@ -48,7 +48,9 @@ export function OfferActions({ offer, status, answer }) {
   const navigation = useNavigation();
   const openTab = useOpenTab();
 
-  if (status === 'sent' || answer.isPending) return <AnswerButtons offer={offer} answer={answer} />;
+  // The server can still store an answer that was sent just before the countdown ended.
+  const isAnswerable = status === 'sent' || (status === 'expired' && answer.isPending);
+  if (isAnswerable) return <AnswerButtons offer={offer} answer={answer} />;
   if (status === 'accepted') {
     return (
       <Button

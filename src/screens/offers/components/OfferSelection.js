@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, QueryList, Screen, SearchField } from '../../../components';
+import { Button, EmptyState, Notice, QueryList, Screen, SearchField } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useUnsavedChangesPrompt } from '../../../hooks/useUnsavedChangesPrompt';
@@ -15,6 +15,8 @@ import { OfferWindowField } from './OfferWindowField';
 import { SelectionHeader } from './SelectionHeader';
 
 const MIN_SEARCHABLE_COUNT = 15;
+// The server's limit for one request, which sends all of its offers or none.
+const MAX_OFFER_COUNT = 500;
 
 function NoCandidates({ companyId, isSearching }) {
   const { t } = useTranslation('offers');
@@ -64,12 +66,13 @@ export function OfferSelection({ opportunity, openings, candidatesQuery, isSendi
   const eligibleIds = eligible.map(({ userId }) => userId);
   const unselectedIds = eligibleIds.filter((id) => !positionByUserId.has(id));
   const selectedIds = eligibleIds.filter((id) => positionByUserId.get(id) === positionCode);
+  const addableIds = unselectedIds.slice(0, Math.max(MAX_OFFER_COUNT - offers.length, 0));
   const bulkAction =
-    unselectedIds.length === 0 && selectedIds.length > 0
+    addableIds.length === 0 && selectedIds.length > 0
       ? { label: t('actions.clear'), onPress: () => setSelected(selectedIds, positionCode, false) }
       : {
           label: t('selection.selectAll'),
-          onPress: () => setSelected(unselectedIds, positionCode, true),
+          onPress: () => setSelected(addableIds, positionCode, true),
         };
   const eligibleTitle = t('selection.eligible', { count: eligible.length });
   const ineligibleTitle = t('selection.ineligible', { count: ineligible.length });
@@ -109,11 +112,14 @@ export function OfferSelection({ opportunity, openings, candidatesQuery, isSendi
   );
   const footer = (
     <>
+      {offers.length >= MAX_OFFER_COUNT ? (
+        <Notice tone="warning" message={t('selection.limit', { count: MAX_OFFER_COUNT })} />
+      ) : null}
       <OfferWindowField value={windowMinutes} onChange={setWindowMinutes} />
       <Button
         icon="flash"
         label={t('selection.send', { count: offers.length })}
-        isDisabled={offers.length === 0}
+        isDisabled={offers.length === 0 || offers.length > MAX_OFFER_COUNT}
         isLoading={sending.isPending}
         onPress={() => sending.mutate({ offers, windowMinutes, backfill })}
       />

@@ -14,7 +14,7 @@ function describeDates(dates, { formatDateRange }) {
 function describeReason({ code, name, expiresOn, dates }, format) {
   const hasExpired = code === 'certification_expiring' && expiresOn < getToday();
   return translateReason(hasExpired ? 'certification_expired' : code, {
-    name: name && format.formatCertificationCode(name),
+    name: code.startsWith('certification_') ? format.formatCertificationCode(name) : name,
     date: expiresOn && format.formatDateRange(expiresOn, expiresOn),
     dates: dates && describeDates(dates, format),
   });
