@@ -186,7 +186,12 @@ export const opportunities = {
         declined: 'Nobody declined',
         withdrawn: 'Nobody withdrew',
       },
-      emptyMessage: "You'll get a notification when someone applies or is interested.",
+      emptyMessage: {
+        pending: "You'll get a notification when someone applies or is interested.",
+        accepted: 'Applicants whom you accept are listed here.',
+        declined: 'Applicants whom you decline are listed here.',
+        withdrawn: 'Applicants who change their mind are listed here.',
+      },
     },
     edit: {
       newTitle: 'New opportunity',
@@ -451,7 +456,12 @@ export const opportunities = {
         declined: 'No has rechazado a nadie',
         withdrawn: 'Nadie se ha retirado',
       },
-      emptyMessage: 'Recibirás un aviso cuando alguien se postule o muestre interés.',
+      emptyMessage: {
+        pending: 'Recibirás un aviso cuando alguien se postule o muestre interés.',
+        accepted: 'Aquí aparecen las personas que aceptes.',
+        declined: 'Aquí aparecen las personas que rechaces.',
+        withdrawn: 'Aquí aparecen quienes retiren su solicitud.',
+      },
     },
     edit: {
       newTitle: 'Nueva oportunidad',
@@ -496,8 +506,8 @@ export const opportunities = {
       reportHint: 'Solo lo ven tus administradores y quienes reciben una oferta.',
       incidentName: 'Nombre del incidente',
       incidentNumber: 'Número del incidente',
-      requestNumber: 'Número de pedido',
-      report: 'reunión',
+      requestNumber: 'Número de solicitud',
+      report: 'la cita',
       reportZoneHint: 'La hora es la del punto de reunión.',
       reportLocation: 'Punto de reunión',
       saveDraft: 'Guardar borrador',
@@ -505,7 +515,7 @@ export const opportunities = {
       checkFields: 'Hay campos que debes revisar.',
       endBeforeStart: 'El fin no puede ser antes del inicio.',
       endInPast: 'Elige un fin que aún no haya pasado.',
-      reportAfterEnd: 'La hora de reunión no puede ser después del fin.',
+      reportAfterEnd: 'La cita no puede ser después del fin.',
     },
     errors: {
       below_accepted_count: 'Ya aceptaste a {{count}}, así que necesitas al menos esa cantidad.',

@@ -85,7 +85,7 @@ export function ApplicantsScreen({ route }) {
                 isCompact
                 icon="people"
                 title={t(`applicants.emptyTitle.${status}`)}
-                message={status === 'pending' ? t('applicants.emptyMessage') : undefined}
+                message={t(`applicants.emptyMessage.${status}`)}
               />
             }
           />

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { getVisibleData, QueryPlaceholder, Screen, ScrollBody } from '../../components';
+import { getVisibleData, QueryView, Screen } from '../../components';
 import { useAccount } from '../../queries/accountQueries';
 import { useOpportunity } from '../../queries/opportunityQueries';
 import { OpportunityForm } from './components/OpportunityForm';
@@ -22,9 +22,7 @@ export function OpportunityEditScreen({ route }) {
   if (!source) {
     return (
       <Screen title={formProps.title} query={query}>
-        <ScrollBody>
-          <QueryPlaceholder query={query} skeleton="detail" />
-        </ScrollBody>
+        <QueryView query={query} />
       </Screen>
     );
   }

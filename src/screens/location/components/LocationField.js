@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PickerField, Sheet } from '../../../components';
+import { PickerField } from '../../../components';
 import { formatCoordinates } from '../coordinates';
 import { LocationPicker } from './LocationPicker';
 
@@ -28,9 +28,12 @@ export function LocationField({ value, onChange, label, hint, ...fieldProps }) {
         {...fieldProps}
       />
       {isOpen ? (
-        <Sheet title={title} isTall isScrollable={false} onClose={() => setIsOpen(false)}>
-          <LocationPicker initialLocation={value} onConfirm={confirmLocation} />
-        </Sheet>
+        <LocationPicker
+          title={title}
+          initialLocation={value}
+          onConfirm={confirmLocation}
+          onClose={() => setIsOpen(false)}
+        />
       ) : null}
     </>
   );

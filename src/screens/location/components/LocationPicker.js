@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Badge, Button, Column, FormField, Notice } from '../../../components';
+import { Badge, Button, Column, FormField, FormSheet, Notice } from '../../../components';
 import { RADIUS, SPACING } from '../../../constants/tokens';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { getFieldRules } from '../../../utils/fieldRules';
@@ -16,16 +16,10 @@ function findPoint(text) {
   return problem || isHemisphereUnclear ? null : { lat, lng };
 }
 
-/** The content of LocationField's sheet: a map pin, the phone's position or typed coordinates. */
-export function LocationPicker({ initialLocation, onConfirm }) {
+function LocationForm({ form, onConfirm }) {
   const { t } = useTranslation('location');
   const { MapView } = usePlatform();
-  const { control, handleSubmit, setValue, setFocus } = useForm({
-    defaultValues: {
-      coordinates: initialLocation ? formatCoordinates(initialLocation) : '',
-      label: initialLocation?.label ?? '',
-    },
-  });
+  const { control, handleSubmit, setValue, setFocus } = form;
   const text = useWatch({ control, name: 'coordinates' });
   const parsed = parseCoordinates(text);
   const point = findPoint(text);
@@ -35,7 +29,10 @@ export function LocationPicker({ initialLocation, onConfirm }) {
   const viewport = tap?.text === text ? tap.viewport : calculateViewport(point ? [point] : []);
 
   function setPoint(nextPoint) {
-    setValue('coordinates', formatCoordinates(nextPoint), { shouldValidate: true });
+    setValue('coordinates', formatCoordinates(nextPoint), {
+      shouldValidate: true,
+      shouldDirty: true,
+    });
   }
 
   function dropPin(tappedPoint) {
@@ -119,6 +116,21 @@ export function LocationPicker({ initialLocation, onConfirm }) {
       </ScrollView>
       <Button label={t('actions.done')} onPress={confirmLocation} />
     </Column>
+  );
+}
+
+/** A sheet that takes a map pin, the phone's position or typed coordinates, and a label. */
+export function LocationPicker({ title, initialLocation, onConfirm, onClose }) {
+  const form = useForm({
+    defaultValues: {
+      coordinates: initialLocation ? formatCoordinates(initialLocation) : '',
+      label: initialLocation?.label ?? '',
+    },
+  });
+  return (
+    <FormSheet title={title} form={form} isTall isScrollable={false} onClose={onClose}>
+      <LocationForm form={form} onConfirm={onConfirm} />
+    </FormSheet>
   );
 }
 

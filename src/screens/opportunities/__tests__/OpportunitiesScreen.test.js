@@ -1,8 +1,10 @@
-import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { fakeLocation } from '../../../../dev/fakeLocation';
 import { buildAccount, buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createPage } from '../../../../test/support/stubApi';
+import { useConnectionStore } from '../../../store/connectionStore';
+import { originKeys } from '../../location/hooks/useOrigin';
 import { OpportunitiesScreen } from '../OpportunitiesScreen';
 import { BEND, buildBoardItem } from './records';
 
@@ -12,13 +14,17 @@ async function renderBoard({
   location,
   MapView,
 } = {}) {
-  const { listRequests } = await renderScreen(OpportunitiesScreen, {
+  const { listRequests, platform, queryClient } = await renderScreen(OpportunitiesScreen, {
     account: buildAccount({ homeBase }),
     responses: { 'GET /opportunities': createPage(items) },
     platform: { location: { ...fakeLocation, ...location }, ...(MapView === null && { MapView }) },
   });
   await screen.findByText(items[0]?.title ?? /yet$/);
-  return { getLastParams: () => listRequests('GET /opportunities').at(-1).params };
+  return {
+    platform,
+    queryClient,
+    getLastParams: () => listRequests('GET /opportunities').at(-1).params,
+  };
 }
 
 describe('origin of the board', () => {
@@ -40,6 +46,21 @@ describe('origin of the board', () => {
     const { getLastParams } = await renderBoard({ homeBase: BEND, location });
 
     expect(getLastParams()).toMatchObject({ lat: BEND.lat, lng: BEND.lng });
+  });
+
+  it('can change to the home base offline without losing the cached list', async () => {
+    const { platform, queryClient } = await renderBoard({
+      homeBase: BEND,
+      location: { permission: 'granted', position },
+    });
+    await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+    platform.location.position = null;
+    await act(() => queryClient.resetQueries({ queryKey: originKeys.position }));
+
+    await userEvent.press(screen.getByRole('button', { name: /^Distance/ }));
+    await screen.findByText('Measured from your home base.');
+    expect(screen.getByText('Type 6 engine crew', { hidden: true })).toBeOnTheScreen();
   });
 
   it('is not requested from the system when the tab opens', async () => {

@@ -1,4 +1,3 @@
-import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button, FormField, Notice, Sheet } from '../../../components';
@@ -8,10 +7,9 @@ import { getFieldRules } from '../../../utils/fieldRules';
 import { PhoneSharingField } from '../../profile/components/PhoneSharingField';
 import { usePhoneSharing } from '../../profile/hooks/usePhoneSharing';
 
-function ApplyForm({ opportunity, getInitialNote, onChangeNote, onSent }) {
+function ApplyForm({ opportunity, form, onSent }) {
   const { t } = useTranslation('opportunities');
   const { haptics } = usePlatform();
-  const form = useForm({ defaultValues: { note: getInitialNote() } });
   const phoneSharing = usePhoneSharing();
   const submission = useSubmitApplication(opportunity.id, {
     form,
@@ -27,10 +25,6 @@ function ApplyForm({ opportunity, getInitialNote, onChangeNote, onSent }) {
       submission.mutate({ type: 'applied', note, sharePhone }),
     ),
   );
-  const noteRules = {
-    ...getFieldRules('submitApplication', 'note', { isRequired: false }),
-    onChange: (event) => onChangeNote(event.target.value),
-  };
 
   return (
     <>
@@ -38,7 +32,7 @@ function ApplyForm({ opportunity, getInitialNote, onChangeNote, onSent }) {
       <FormField
         control={form.control}
         name="note"
-        rules={noteRules}
+        rules={getFieldRules('submitApplication', 'note', { isRequired: false })}
         label={t('application.note')}
         placeholder={t('application.notePlaceholder')}
         isOptional
@@ -58,24 +52,15 @@ function ApplyForm({ opportunity, getInitialNote, onChangeNote, onSent }) {
 /** Stays mounted while closed, so that a note survives a dismissed sheet. */
 export function ApplySheet({ opportunity, isOpen, onClose }) {
   const { t } = useTranslation('opportunities');
-  const noteRef = useRef('');
+  const form = useForm({ defaultValues: { note: '' } });
   if (!isOpen) return null;
-
-  function saveNote(note) {
-    noteRef.current = note;
-  }
 
   return (
     <Sheet
       title={t('application.applyTitle', { name: opportunity.company.name })}
       onClose={onClose}
     >
-      <ApplyForm
-        opportunity={opportunity}
-        getInitialNote={() => noteRef.current}
-        onChangeNote={saveNote}
-        onSent={onClose}
-      />
+      <ApplyForm opportunity={opportunity} form={form} onSent={onClose} />
     </Sheet>
   );
 }

@@ -71,8 +71,8 @@ export function Board({ eyebrow, scopeControl }) {
           layout="cards"
           header={
             <>
-              {isWorker ? <PendingOfferBanner /> : null}
-              {isWorker ? <AssignmentBanner /> : null}
+              <PendingOfferBanner />
+              <AssignmentBanner />
               {hasOrigin ? null : <OriginNotice />}
             </>
           }

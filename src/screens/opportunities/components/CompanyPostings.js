@@ -6,6 +6,7 @@ import { Chip, ChipRow, Column, EmptyState, QueryList, Screen } from '../../../c
 import { SCREENS } from '../../../constants/screens';
 import { SPACING } from '../../../constants/tokens';
 import { useCompanyOpportunities } from '../../../queries/opportunityQueries';
+import { PendingOfferBanner } from '../../offers/components/PendingOfferBanner';
 import { OpportunityCard } from './OpportunityCard';
 
 const STATUSES = ['open', 'draft', 'filled', 'closed'];
@@ -48,6 +49,7 @@ export function CompanyPostings({ companyId, eyebrow, scopeControl }) {
         key={status}
         query={query}
         layout="cards"
+        header={<PendingOfferBanner />}
         renderItem={(item) => <OpportunityCard opportunity={item} />}
         empty={
           <EmptyState

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { IconTile, ListRow, RowGroup } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
-import { countDaysBetween, splitTimestamp } from '../../../utils/dates';
 import { joinDetails } from '../../../utils/text';
+import { countAssignmentDays } from '../../assignments/assignmentDays';
 import { useOpportunityText } from '../hooks/useOpportunityText';
 
 /** Dates and openings, and the report details when the server sent them. */
@@ -12,10 +12,7 @@ export function OpportunityFacts({ opportunity }) {
   const { describeOpenings, describeProgress } = useOpportunityText();
   const { startsAt, endsAt, timeZone, reportAt, reportTimeZone } = opportunity;
 
-  const [firstDate, lastDate] = [startsAt, endsAt].map(
-    (timestamp) => splitTimestamp(timestamp, timeZone).date,
-  );
-  const dayCount = countDaysBetween(firstDate, lastDate) + 1;
+  const dayCount = countAssignmentDays(opportunity);
   const timeText =
     dayCount === 1
       ? `${formatTime(startsAt, timeZone)} – ${formatTime(endsAt, timeZone)}`
