@@ -3,6 +3,7 @@ import { formatInTimeZone } from 'date-fns-tz';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { countDaysBetween, splitTimestamp, toDateString } from './dates';
+import { preventWrapping } from './text';
 
 const MINUTES_PER_HOUR = 60;
 const MINUTES_PER_DAY = 24 * MINUTES_PER_HOUR;
@@ -52,7 +53,7 @@ export function createDateFormatters(language, t) {
 
   /** '11:00 PM PDT' */
   function formatTime(timestamp, timeZone) {
-    return formatInTimeZone(timestamp, timeZone, 'h:mm a zzz', { locale: enUS });
+    return preventWrapping(formatInTimeZone(timestamp, timeZone, 'h:mm a zzz', { locale: enUS }));
   }
 
   /** 'Mon Aug 9, 11:00 PM PDT' */

@@ -3,6 +3,11 @@ export function joinDetails(...parts) {
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces each space with a no-break space, so that a value stays on one line with its unit. */
+export function preventWrapping(text) {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function capitalizeText(text) {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -18,9 +18,9 @@ it("splits a timestamp into the location's date and time", () => {
   });
 });
 
-it('shows a time with its zone name', () => {
+it('shows a time with its zone name, on one line', () => {
   expect(createFormatters('en').formatTime('2027-08-10T06:00:00Z', 'America/Los_Angeles')).toBe(
-    '11:00 PM PDT',
+    '11:00\u00A0PM\u00A0PDT',
   );
 });
 
