@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { isFuture } from 'date-fns';
 import { useSessionStore } from '../store/sessionStore';
 
 // Android's AsyncStorage cannot read a value over 2 MB; a UTF-16 unit takes at most 3 bytes.
@@ -23,12 +24,17 @@ function trimQuery(query) {
   return { ...query, state: { ...state, fetchFailureReason: null } };
 }
 
+/** `meta.isPinnedUntilEnd` pins a record until its `endsAt`. */
+function isPinned({ meta, state }) {
+  return Boolean(meta?.isPinned || (meta?.isPinnedUntilEnd && isFuture(state.data.endsAt)));
+}
+
 function compareByPriority(first, second) {
-  const pinnedDifference = Number(second.meta?.isPinned ?? 0) - Number(first.meta?.isPinned ?? 0);
+  const pinnedDifference = Number(isPinned(second)) - Number(isPinned(first));
   return pinnedDifference || second.state.dataUpdatedAt - first.state.dataUpdatedAt;
 }
 
-/** Serializes the queries that fit in MAX_CACHE_LENGTH: `meta.isPinned` first, then the newest. */
+/** Serializes the queries that fit in MAX_CACHE_LENGTH: pinned ones first, then the newest. */
 export function serializeCache(persistedClient) {
   const queries = [];
   let remainingLength = MAX_CACHE_LENGTH;

@@ -21,6 +21,12 @@ export function requireNetwork() {
   }
 }
 
+/** Ends the session after a 401, unless the request carried the token of an earlier session. */
+export function endRejectedSession(status, requestHeaders) {
+  const isCurrentToken = requestHeaders.Authorization === getAuthorizationHeaders().Authorization;
+  if (status === 401 && isCurrentToken) endSession();
+}
+
 function prepareRequest(config) {
   requireNetwork();
   config.headers.set(getAuthorizationHeaders());
@@ -39,8 +45,7 @@ function convertFailure(error) {
   useConnectionStore.setState({ isServerReachable: Boolean(response) });
   if (!response) throw new ApiError({ code: 'unreachable', message: error.message });
 
-  const isCurrentToken = config.headers.Authorization === getAuthorizationHeaders().Authorization;
-  if (response.status === 401 && isCurrentToken) endSession();
+  endRejectedSession(response.status, config.headers);
   throw createResponseError(response.status, response.data);
 }
 

@@ -7,10 +7,15 @@ export function clearConditionalRequests() {
   entryByUrl.clear();
 }
 
-/** Makes `client` revalidate each repeated GET by ETag, so an unchanged poll has no body. */
+const isConditional = (config) => config.method === 'get' && !config.isUnconditional;
+
+/**
+ * Makes `client` revalidate each repeated GET by ETag, so an unchanged poll has no body. A request
+ * whose URL does not repeat sets `isUnconditional`, so that it evicts no entry.
+ */
 export function enableConditionalRequests(client) {
   client.interceptors.request.use((config) => {
-    const entry = config.method === 'get' && entryByUrl.get(client.getUri(config));
+    const entry = isConditional(config) && entryByUrl.get(client.getUri(config));
     if (!entry) return config;
 
     config.headers['If-None-Match'] = entry.etag;
@@ -24,7 +29,7 @@ export function enableConditionalRequests(client) {
   client.interceptors.response.use((response) => {
     const { config, headers, status } = response;
     const data = status === 304 ? config.cachedData : response.data;
-    if (config.method === 'get' && headers.etag) {
+    if (isConditional(config) && headers.etag) {
       const url = client.getUri(config);
       entryByUrl.delete(url);
       entryByUrl.set(url, { etag: headers.etag, data });

@@ -25,6 +25,20 @@ it('keeps a pinned query before a newer one', () => {
   expect(stored.map(({ queryKey }) => queryKey)).toEqual([['pinned']]);
 });
 
+it.each([
+  ['2100-01-01T00:00:00Z', 'assignment'],
+  ['2020-01-01T00:00:00Z', 'new'],
+])('with a record pinned until %s, keeps the query "%s"', (endsAt, expectedName) => {
+  const data = { endsAt, text: HALF_CACHE_TEXT };
+
+  const stored = getStoredQueries([
+    buildQuery('new', { dataUpdatedAt: 2 }),
+    buildQuery('assignment', { data }, { isPinnedUntilEnd: true }),
+  ]);
+
+  expect(stored.map(({ queryKey }) => queryKey)).toEqual([[expectedName]]);
+});
+
 it('stores the last data of a failed query as a success', () => {
   const [{ state }] = getStoredQueries([
     buildQuery('list', { data: 'rows', status: 'error', error: { code: 'offline' } }),

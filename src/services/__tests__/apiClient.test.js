@@ -57,6 +57,15 @@ it("treats a proxy's HTML 502 as a transient error", async () => {
   });
 });
 
+it('does not revalidate an unconditional request', async () => {
+  const requests = stubApi({ 'GET /me': createResponse(200, {}, { etag: '"v1"' }) });
+
+  await apiClient.get('/me', { isUnconditional: true });
+  await apiClient.get('/me');
+
+  expect(requests[1].headers['If-None-Match']).toBeUndefined();
+});
+
 it('returns the previous body for a 304', async () => {
   stubApi({
     'GET /me': ({ headers }) =>
