@@ -1,6 +1,7 @@
 import { PortalHost, PortalProvider } from '@gorhom/portal';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useOverlayStore } from '../store/overlayStore';
+import { cancelDialog, useOverlayStore } from '../store/overlayStore';
 import { ConfirmDialog } from './ConfirmDialog';
 import { Toast } from './Toast';
 
@@ -8,13 +9,18 @@ import { Toast } from './Toast';
 export function OverlayHost({ children }) {
   const dialog = useOverlayStore((state) => state.dialog);
   const hasOpenSheet = useOverlayStore((state) => state.openSheetCount > 0);
+  // The host unmounts at sign-out, and the dialog must not reappear over Sign in.
+  useEffect(() => cancelDialog, []);
 
+  // A collapsable View is flattened until it is hidden, which would reparent every native view.
   return (
     <PortalProvider shouldAddRootHost={false}>
-      <View aria-hidden={hasOpenSheet || dialog !== null} style={styles.content}>
-        {children}
+      <View collapsable={false} aria-hidden={dialog !== null} style={styles.content}>
+        <View collapsable={false} aria-hidden={hasOpenSheet} style={styles.content}>
+          {children}
+        </View>
+        <PortalHost name="root" />
       </View>
-      <PortalHost name="root" />
       {dialog ? <ConfirmDialog {...dialog} /> : null}
       <Toast />
     </PortalProvider>

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView, useKeyboardState } from 'react-native-keyboard-controller';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../constants/tokens';
 import { useStyles } from '../hooks/useStyles';
@@ -36,14 +36,18 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useConnectionStore(selectIsOffline);
-  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
 
   const Header = isTab ? TabHeader : StackHeader;
-  const bottomInset = isTab || isKeyboardVisible ? 0 : insets.bottom;
+  const bottomInset = isTab ? 0 : insets.bottom;
   const offlineBanner = isOffline ? <OfflineBanner updatedAt={query?.dataUpdatedAt} /> : null;
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+    // The negative offset lets the keyboard cover the bottom inset.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={styles.screen}
+    >
       {isFocused ? <StatusBar style={hasHero || isDark ? 'light' : 'dark'} /> : null}
       {title === undefined ? null : (
         <Header

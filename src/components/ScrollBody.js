@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, useKeyboardState } from 'react-native-keyboard-controller';
 import { CONTROL_HEIGHT, SPACING } from '../constants/tokens';
 import { useRefreshControl } from '../hooks/useRefreshControl';
 import { Column } from './Layout';
@@ -10,9 +10,12 @@ const FOOTER_CLEARANCE = 2 * CONTROL_HEIGHT + SPACING.lg;
 /** Padded, scrolling content. `query` enables pull to refresh; `hero` spans the full width. */
 export function ScrollBody({ hero, query, gap = 'md', children }) {
   const refreshControl = useRefreshControl(query);
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <KeyboardAwareScrollView
       bottomOffset={FOOTER_CLEARANCE}
+      // Screen already ends this view above the keyboard, so it needs no second inset.
+      extraKeyboardSpace={-keyboardHeight}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >

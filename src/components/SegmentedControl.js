@@ -5,6 +5,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+// A larger label breaks inside a word.
+const MAX_FONT_SCALE = 1.4;
 
 /** @param {{ options: { value: string, label: string }[] }} props */
 export function SegmentedControl({ label, options, value, onChange }) {
@@ -24,6 +26,7 @@ export function SegmentedControl({ label, options, value, onChange }) {
             variant="label"
             color={option.value === value ? 'text' : 'secondary'}
             align="center"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
           >
             {option.label}
           </Text>

@@ -6,8 +6,10 @@ export function SelectableRow({ isSelected, isDisabled, role = 'checkbox', ...pr
   const icon = isSelected ? 'checkmark-circle' : 'ellipse-outline';
   return (
     <ListRow
+      accessible
       role={role}
       aria-checked={Boolean(isSelected)}
+      aria-disabled={isDisabled}
       disabled={isDisabled}
       trailing={
         isDisabled ? (

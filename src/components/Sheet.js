@@ -1,5 +1,6 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
@@ -16,22 +17,31 @@ import { Text } from './Text';
 const ENTRANCE_DURATION_MS = 180;
 const ENTRANCE_DISTANCE = 48;
 
+// The portal is outside the screen, so a nested sheet reads the screen's focus from its parent.
+const IsVisibleContext = createContext(true);
+
 function SheetPanel({ title, onClose, header, footer, isTall, isScrollable = true, children }) {
   const { t } = useTranslation();
   const styles = useStyles(createStyles);
   const insets = useSafeAreaInsets();
   const offset = useSharedValue(ENTRANCE_DISTANCE);
   const entranceStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  useBackButton(onClose);
+  const isVisible = useContext(IsVisibleContext);
+  useBackButton(onClose, { isEnabled: isVisible });
 
   useEffect(() => {
+    if (!isVisible) return undefined;
     offset.set(withTiming(0, { duration: ENTRANCE_DURATION_MS }));
     changeOpenSheetCount(1);
     return () => changeOpenSheetCount(-1);
-  }, [offset]);
+  }, [isVisible, offset]);
 
   return (
-    <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.scrim]}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={[StyleSheet.absoluteFill, styles.scrim, !isVisible && styles.hidden]}
+    >
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -73,13 +83,19 @@ function SheetPanel({ title, onClose, header, footer, isTall, isScrollable = tru
 /**
  * A bottom sheet, open while it is mounted. It is drawn in the root portal rather than in a native
  * modal, so a dialog, a toast or a system picker can open over it. `header` and `footer` do not
- * scroll. For a virtualized list, pass `isTall` and `isScrollable={false}`.
+ * scroll. For a virtualized list, pass `isTall` and `isScrollable={false}`. While another screen
+ * covers its own, as after a tapped alert, it is hidden and keeps its state.
  */
 export function Sheet(props) {
+  const isFocused = useIsFocused();
+  const isParentVisible = useContext(IsVisibleContext);
   useEffect(() => Keyboard.dismiss(), []);
+
   return (
     <Portal>
-      <SheetPanel {...props} />
+      <IsVisibleContext value={isFocused && isParentVisible}>
+        <SheetPanel {...props} />
+      </IsVisibleContext>
     </Portal>
   );
 }
@@ -87,6 +103,7 @@ export function Sheet(props) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     scrim: { backgroundColor: colors.scrim },
+    hidden: { display: 'none' },
     fill: { flex: 1 },
     panel: {
       flexShrink: 1,

@@ -12,8 +12,8 @@ import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = 4_000;
 const ACTION_DISPLAY_DURATION_MS = 8_000;
-// Clears the tab bar and a Screen's footer.
-const BOTTOM_OFFSET = 88;
+// Clears a Screen's footer on top of the tab bar.
+const BOTTOM_OFFSET = 148;
 
 /** Rendered by OverlayHost; show it with `showToast`. */
 export function Toast() {
@@ -40,6 +40,7 @@ export function Toast() {
 
   return (
     <KeyboardStickyView
+      offset={{ opened: bottom }}
       style={[
         styles.position,
         { bottom: bottom + BOTTOM_OFFSET, pointerEvents: toast.action ? 'auto' : 'none' },

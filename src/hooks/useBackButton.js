@@ -1,8 +1,16 @@
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { usePlatform } from './usePlatform';
 
-/** While the component is mounted, Android's back button calls `onPress` instead of navigating. */
-export function useBackButton(onPress) {
+/**
+ * While the component is mounted, Android's back button calls `onPress` instead of navigating.
+ * The latest subscriber receives the press, so a new `onPress` must not subscribe again.
+ */
+export function useBackButton(onPress, { isEnabled = true } = {}) {
   const { backButton } = usePlatform();
-  useEffect(() => backButton.subscribe(onPress), [backButton, onPress]);
+  const handlePress = useEffectEvent(onPress);
+
+  useEffect(
+    () => (isEnabled ? backButton.subscribe(() => handlePress()) : undefined),
+    [backButton, isEnabled],
+  );
 }

@@ -1,32 +1,34 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
-import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../store/overlayStore';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { confirmDiscard } from '../utils/confirmDiscard';
+
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
 /**
  * Asks before the screen closes while `hasChanges`. Returns `closeForm(navigate?)`, which leaves
- * without asking: it goes back, or calls `navigate`.
+ * without asking: it goes back, or calls `navigate`. On a later step of a form, pass `onStepBack`:
+ * the back button and the back gesture then call it instead of closing the screen.
  */
-export function useUnsavedChangesPrompt(hasChanges) {
-  const { t } = useTranslation();
+export function useUnsavedChangesPrompt(hasChanges, { onStepBack } = {}) {
   const navigation = useNavigation();
   const isSavedRef = useRef(false);
 
-  useEffect(() => {
-    if (!hasChanges) return undefined;
-    return navigation.addListener('beforeRemove', async (event) => {
-      if (isSavedRef.current) return;
+  const handleRemoval = useEffectEvent(async (event) => {
+    if (isSavedRef.current) return;
+    const { action } = event.data;
+    if (onStepBack && BACK_ACTION_TYPES.includes(action.type)) {
       event.preventDefault();
-      const shouldDiscard = await confirmAction({
-        title: t('form.discardTitle'),
-        message: t('form.discardMessage'),
-        confirmLabel: t('form.discard'),
-        cancelLabel: t('form.keepEditing'),
-        isDestructive: true,
-      });
-      if (shouldDiscard) navigation.dispatch(event.data.action);
-    });
-  }, [hasChanges, navigation, t]);
+      onStepBack();
+    } else if (hasChanges) {
+      event.preventDefault();
+      if (await confirmDiscard()) navigation.dispatch(action);
+    }
+  });
+
+  useEffect(
+    () => navigation.addListener('beforeRemove', (event) => handleRemoval(event)),
+    [navigation],
+  );
 
   return function closeForm(navigate = () => navigation.goBack()) {
     isSavedRef.current = true;

@@ -1,15 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { settleUpdates } from './settleUpdates';
 
-// The stack navigator and FlatList finish an update in timers of up to this length.
-const SETTLE_DURATION_MS = 60;
-
-/** Presses `element` and lets validation, stubbed requests and navigation settle inside act(). */
 export async function pressElement(element) {
-  await act(async () => {
-    fireEvent.press(element);
-  });
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
-  await act(() => new Promise((resolve) => setTimeout(resolve, SETTLE_DURATION_MS)));
+  fireEvent.press(element);
+  await settleUpdates();
 }
 
 export async function pressButton(name) {

@@ -1,21 +1,22 @@
 import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { QueryClientProvider } from '@tanstack/react-query';
-import { act, render } from '@testing-library/react-native';
+import { render } from '@testing-library/react-native';
 import { createFakePlatform } from '../../dev/createFakePlatform';
 import { OverlayHost } from '../../src/components';
 import { SCREENS } from '../../src/constants/screens';
 import { PlatformContext } from '../../src/hooks/usePlatform';
 import { createQueryClient } from '../../src/queries/createQueryClient';
 import { startSession } from '../../src/store/sessionStore';
+import { createTestStack } from './createTestStack';
 import { buildAccount } from './records';
+import { settleUpdates } from './settleUpdates';
 import { stubApi } from './stubApi';
 
-const Stack = createStackNavigator();
+const Stack = createTestStack();
 const SCREEN_UNDER_TEST = 'ScreenUnderTest';
 const BlankScreen = () => null;
 
-export function createTestPlatform(overrides) {
+function createTestPlatform(overrides) {
   return {
     ...createFakePlatform({ apiUrl: 'http://127.0.0.1' }),
     network: { subscribe: () => () => {} },
@@ -36,6 +37,7 @@ export async function renderScreen(
   const queryClient = createQueryClient();
   const navigationRef = createNavigationContainerRef();
   const initialState = { routes: [{ name: SCREENS.HOME }, { name: SCREEN_UNDER_TEST, params }] };
+  const ScreenUnderTest = (props) => <Component {...props} />;
   if (account) startSession({ token: 'test-token', user: account });
 
   render(
@@ -43,18 +45,18 @@ export async function renderScreen(
       <QueryClientProvider client={queryClient}>
         <NavigationContainer ref={navigationRef} initialState={initialState}>
           <OverlayHost>
-            <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+            <Stack.Navigator>
               {Object.values(SCREENS).map((name) => (
                 <Stack.Screen key={name} name={name} component={BlankScreen} />
               ))}
-              <Stack.Screen name={SCREEN_UNDER_TEST} component={Component} />
+              <Stack.Screen name={SCREEN_UNDER_TEST} component={ScreenUnderTest} />
             </Stack.Navigator>
           </OverlayHost>
         </NavigationContainer>
       </QueryClientProvider>
     </PlatformContext>,
   );
-  await act(() => new Promise((resolve) => setTimeout(resolve)));
+  await settleUpdates();
 
   return {
     platform,

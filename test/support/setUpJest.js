@@ -1,5 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { version as reactNativeVersion } from 'react-native/package.json';
 import { i18n } from '../../src/i18n';
 import { clearConditionalRequests } from '../../src/services/conditionalRequests';
 import { useConnectionStore } from '../../src/store/connectionStore';
@@ -27,12 +30,18 @@ jest.mock('react-native-reanimated', () => ({
   ...require('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }));
-// The test renderer has no layout, which FlashList needs in order to mount rows.
-jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
+jest.mock('@shopify/flash-list', () => ({ FlashList: require('./FakeFlashList').FakeFlashList }));
 // The real component sets state after its font loads, outside act().
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// By default React Query notifies components from a timer, which fires after act() has ended.
+notifyManager.setScheduler(queueMicrotask);
+
+// The preset reports version 1000.0.0, for which the stack navigator uses a deprecated module.
+const [major, minor, patch] = reactNativeVersion.split('.').map(Number);
+Platform.constants.reactNativeVersion = { major, minor, patch };
 
 const STORES = [
   useConnectionStore,

@@ -40,8 +40,19 @@ export function DateRangeSheet({ title, value, minimumDate, onChange, renderFoot
   const doneButton = (
     <Button label={t('actions.done')} isDisabled={!range} onPress={confirmRange} />
   );
+  const footer = (
+    <>
+      {range ? (
+        <Text variant="bodyStrong" align="center" aria-live="polite">
+          {formatDateRange(range.firstDate, range.lastDate)}
+        </Text>
+      ) : null}
+      {renderFooter ? renderFooter(range) : doneButton}
+    </>
+  );
+
   return (
-    <Sheet title={title} onClose={onClose} footer={renderFooter ? renderFooter(range) : doneButton}>
+    <Sheet title={title} onClose={onClose} footer={footer}>
       <Text variant="secondary">{t('calendar.chooseRange')}</Text>
       <Card style={{ padding: SPACING.sm }}>
         <MonthCalendar
@@ -52,11 +63,6 @@ export function DateRangeSheet({ title, value, minimumDate, onChange, renderFoot
           onDayPress={selectDate}
         />
       </Card>
-      {range ? (
-        <Text variant="bodyStrong" align="center" aria-live="polite">
-          {formatDateRange(range.firstDate, range.lastDate)}
-        </Text>
-      ) : null}
     </Sheet>
   );
 }
