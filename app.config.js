@@ -17,7 +17,10 @@ const baseConfig = {
     bundleIdentifier: 'app.handline.mobile',
     config: { usesNonExemptEncryption: false },
     entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
-    infoPlist: { CFBundleAllowMixedLocalizations: true },
+    infoPlist: {
+      CFBundleAllowMixedLocalizations: true,
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: 'app.handline.mobile',
@@ -28,7 +31,9 @@ const baseConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: '#E85D27',
     },
+    // WRITE_EXTERNAL_STORAGE stays: expo-image-picker needs it for the camera on Android 9 and older.
     blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.READ_CALENDAR',

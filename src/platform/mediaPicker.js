@@ -7,6 +7,7 @@ import {
   requestCameraPermissionsAsync,
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { MAX_PHOTO_EDGE } from '../constants/uploadLimits';
 import { getAssetKind } from '../utils/getAssetKind';
 
@@ -45,8 +46,13 @@ function takePhoto() {
   );
 }
 
+/** Android's photo picker needs no permission. iOS needs one to read a video's original file. */
+async function requestLibraryPermission() {
+  return Platform.OS === 'android' ? { granted: true } : requestMediaLibraryPermissionsAsync();
+}
+
 function pickFromLibrary({ allowsVideo, maxCount }) {
-  return launchPicker(requestMediaLibraryPermissionsAsync, () =>
+  return launchPicker(requestLibraryPermission, () =>
     launchImageLibraryAsync({
       mediaTypes: allowsVideo ? ['images', 'videos'] : ['images'],
       allowsMultipleSelection: maxCount > 1,

@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { ImageManipulator } from 'expo-image-manipulator';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { createMediaPicker } from '../mediaPicker';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -71,6 +72,15 @@ describe('pickFromLibrary with limited access', () => {
 
     expect(await pickMedia()).toEqual({ assets: [] });
   });
+});
+
+it('pickFromLibrary needs the library permission only on iOS', async () => {
+  ImagePicker.requestMediaLibraryPermissionsAsync.mockResolvedValue({ granted: false });
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue(CANCELLED);
+
+  const { isDenied = false } = await mediaPicker.pickFromLibrary({ maxCount: 1 });
+
+  expect(isDenied).toBe(Platform.OS === 'ios');
 });
 
 describe('pickDocument', () => {
