@@ -3,18 +3,23 @@ export async function up(knex) {
     create extension if not exists citext;
     create extension if not exists pg_trgm;
     create extension if not exists btree_gist;
+    create extension if not exists unaccent;
 
-    -- Removes case and accents, so that a search for "munoz" matches "Muñoz".
+    -- Removes case, accents and hyphens, so that a search for "munoz" matches "Muñoz".
+    create function normalize_search_text(value text) returns text
+      immutable parallel safe
+      return replace(lower(unaccent('unaccent', value)), '-', '');
+
     create function fold_text(value text) returns text
-      language sql immutable parallel safe
-      return lower(regexp_replace(normalize(value, nfd), '[\\u0300-\\u036f]', '', 'g'));
+      immutable parallel safe
+      return normalize_search_text(value);
 
     create table users (
       id uuid primary key default gen_random_uuid(),
       email citext not null unique,
       password_hash text not null,
       display_name text not null default '',
-      search_name text generated always as (fold_text(display_name)) stored,
+      search_name text generated always as (normalize_search_text(display_name)) stored,
       home_base jsonb,
       phone text,
       phone_visible boolean not null default false,
@@ -31,7 +36,7 @@ export async function up(knex) {
       created_at timestamptz not null
     );
     create index on users using gin (search_name gin_trgm_ops);
-    create index on users (display_name, id);
+    create index on users (search_name, id);
 
     create table sessions (
       id uuid primary key default gen_random_uuid(),
@@ -60,6 +65,6 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     drop table rate_limits, password_resets, sessions, users cascade;
-    drop function fold_text;
+    drop function fold_text, normalize_search_text;
   `);
 }

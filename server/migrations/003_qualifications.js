@@ -9,9 +9,10 @@ export async function up(knex) {
       issuer text not null default '',
       issued_on date not null,
       expires_on date,
-      file_key uuid references files on delete set null
+      file_key uuid references files on delete set null,
+      client_request_id text,
+      unique (user_id, client_request_id)
     );
-    create index on certifications (user_id);
     create index on certifications (expires_on);
     create index on certifications (file_key) where file_key is not null;
 
@@ -20,9 +21,10 @@ export async function up(knex) {
       user_id uuid not null references users on delete cascade,
       title text not null,
       evaluated_on date not null,
-      file_key uuid not null references files on delete cascade
+      file_key uuid not null references files on delete cascade,
+      client_request_id text,
+      unique (user_id, client_request_id)
     );
-    create index on evaluations (user_id);
     create index on evaluations (file_key);
   `);
 }

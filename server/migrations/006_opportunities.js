@@ -1,7 +1,6 @@
 export async function up(knex) {
   await knex.raw(`
     create extension if not exists cube;
-    create extension if not exists unaccent;
 
     -- A coordinate as a point on the unit sphere. The straight-line distance between two such
     -- points has the same order as the great-circle distance, and a GiST index can sort by it.
@@ -9,11 +8,7 @@ export async function up(knex) {
       immutable parallel safe
       return cube(array[cosd(lat) * cosd(lng), cosd(lat) * sind(lng), sind(lat)]);
 
-    -- Search ignores case, accents and hyphens.
-    create function normalize_search_text(value text) returns text
-      immutable parallel safe
-      return replace(lower(unaccent('unaccent', value)), '-', '');
-    create index on companies using gin (normalize_search_text(name) gin_trgm_ops);
+    create index companies_name_search on companies using gin (normalize_search_text(name) gin_trgm_ops);
 
     create table opportunities (
       id uuid primary key default gen_random_uuid(),
@@ -84,6 +79,7 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     drop table applications, opportunities cascade;
-    drop function build_unit_vector, normalize_search_text cascade;
+    drop index companies_name_search;
+    drop function build_unit_vector;
   `);
 }

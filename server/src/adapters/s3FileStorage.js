@@ -1,16 +1,19 @@
-import {
-  DeleteObjectCommand,
-  GetObjectCommand,
-  PutObjectCommand,
-  S3Client,
-} from '@aws-sdk/client-s3';
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
 
 const CONNECTION_TIMEOUT_MS = 5_000;
 const SOCKET_TIMEOUT_MS = 60_000;
 // A video download holds its socket for as long as the viewer's connection takes.
 const MAX_SOCKET_COUNT = 1_000;
 
+/** Loads the SDK on first use, so that a server without S3 starts without its cost or warnings. */
+function loadSdk() {
+  return require('@aws-sdk/client-s3');
+}
+
 export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey }) {
+  const { S3Client } = loadSdk();
   const agentOptions = { maxSockets: MAX_SOCKET_COUNT };
   return new S3Client({
     endpoint,
@@ -31,6 +34,7 @@ export function createS3Client({ endpoint, region, accessKeyId, secretAccessKey 
 
 /** @returns {import('./fileStorage.js').FileStorage} */
 export function createS3FileStorage(s3Config) {
+  const { DeleteObjectCommand, GetObjectCommand, PutObjectCommand } = loadSdk();
   const client = createS3Client(s3Config);
   const getAddress = (objectName) => ({ Bucket: s3Config.bucket, Key: objectName });
 

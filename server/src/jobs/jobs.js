@@ -1,4 +1,3 @@
-import { accountJobs } from '../modules/accounts/jobs.js';
 import { authJobs } from '../modules/auth/jobs.js';
 import { calloutJobs } from '../modules/callouts/jobs.js';
 import { fileJobs } from '../modules/files/jobs.js';
@@ -20,7 +19,6 @@ import { unlockAbandonedJobs } from './unlockAbandonedJobs.js';
 export const jobs = {
   unlockAbandonedJobs: { schedule: '* * * * *', run: unlockAbandonedJobs },
   ...authJobs,
-  ...accountJobs,
   ...fileJobs,
   ...membershipJobs,
   ...readinessJobs,

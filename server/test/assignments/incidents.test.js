@@ -184,6 +184,52 @@ describe('release', () => {
     expect(body).toMatchObject({ opportunity: { status: 'open' }, crew: [] });
   });
 
+  it('lets a replacement fill the position of a running incident', async () => {
+    const incident = await createRunningIncident();
+    await releaseMember(incident, await createCrewMember(incident));
+    const replacement = await createMember(incident.company);
+    const { body: offers } = await incident.owner.api
+      .post(`/opportunities/${incident.id}/offers`, { userIds: [replacement.id] })
+      .expect(201);
+
+    const { body } = await replacement.api.post(`/offers/${offers.items[0].id}/accept`).expect(200);
+
+    expect(body).toMatchObject({ openCount: 0, opportunity: { status: 'filled' } });
+  });
+
+  it('by removal from the roster reopens the position', async () => {
+    const incident = await createRunningIncident();
+    const member = await createCrewMember(incident);
+
+    await incident.owner.api.delete(`/memberships/${member.membership.id}`).expect(204);
+
+    const { body } = await incident.owner.api.get(`/opportunities/${incident.id}`);
+    expect(body).toMatchObject({ status: 'open', openingCount: 1 });
+  });
+
+  it('excludes the member from another offer for that incident', async () => {
+    const incident = await createRunningIncident();
+    await releaseMember(incident, await createCrewMember(incident));
+
+    const { body } = await incident.owner.api.get(`/opportunities/${incident.id}/candidates`);
+
+    expect(body.items).toMatchObject([
+      { eligible: false, reasons: [{ code: 'already_released' }] },
+    ]);
+  });
+
+  it('of all leaves no opening on the closed opportunity', async () => {
+    const incident = await createRunningIncident();
+    await releaseMember(incident, await createCrewMember(incident));
+    await createCrewMember(incident);
+
+    await releaseCrew(incident).expect(200);
+
+    expect((await incident.owner.api.get(`/opportunities/${incident.id}`)).body.openingCount).toBe(
+      0,
+    );
+  });
+
   it('of all ends every assignment', async () => {
     const incident = await createRunningIncident();
     await createCrewMember(incident);

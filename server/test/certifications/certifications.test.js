@@ -174,3 +174,40 @@ it.each(['patch', 'delete'])("returns 403 when the member's admin sends %s", asy
 
   expect((await company.owner.api[method](`/me/certifications/${id}`)).status).toBe(403);
 });
+
+describe('a retried POST /me/certifications', () => {
+  const clientRequestId = 'request-1';
+
+  it('makes one certification of simultaneous requests with a card', async () => {
+    const user = await createUser();
+    const fileKey = await uploadTestFile(user, 'document');
+
+    await Promise.all(
+      [1, 2].map(() => addCertification(user, { clientRequestId, fileKey }).expect(201)),
+    );
+
+    expect(await listCertifications(user)).toMatchObject([{ fileKey }]);
+  });
+
+  it('applies edited fields to the first certification', async () => {
+    const user = await createUser();
+    const { body } = await addCertification(user, { clientRequestId });
+
+    await addCertification(user, { clientRequestId, expiresOn: null }).expect(201);
+
+    expect(await listCertifications(user)).toMatchObject([{ id: body.id, expiresOn: null }]);
+  });
+
+  it('replaces the lower entries of the first request', async () => {
+    const user = await createUser();
+    const fields = { clientRequestId, lowerCodes: ['FFT2'] };
+    await addCertification(user, fields).expect(201);
+
+    await addCertification(user, { ...fields, issuer: 'BLM' }).expect(201);
+
+    expect(await listCertifications(user)).toMatchObject([
+      { name: 'FFT1', issuer: 'BLM' },
+      { name: 'FFT2', issuer: 'BLM' },
+    ]);
+  });
+});

@@ -31,6 +31,17 @@ describe('POST /companies', () => {
     expect((await user.api.get('/me')).body.companies).toHaveLength(1);
   });
 
+  it('applies the fields of an edited retry to the first company', async () => {
+    const user = await createUser();
+    const request = { ...FIELDS, clientRequestId: randomUUID() };
+    const { body: company } = await user.api.post('/companies', request);
+    const edits = { name: 'Cascade Fire', logoKey: await uploadTestFile(user, 'photo') };
+
+    const { body } = await user.api.post('/companies', { ...request, ...edits }).expect(201);
+
+    expect(body).toMatchObject({ id: company.id, ...edits });
+  });
+
   it("creates nothing when the logo is another user's file", async () => {
     const user = await createUser();
     const logoKey = await uploadTestFile(await createUser(), 'photo');

@@ -74,3 +74,26 @@ describe('DELETE /me/evaluations/:id', () => {
     expect((await company.owner.api.delete(`/me/evaluations/${evaluation.id}`)).status).toBe(403);
   });
 });
+
+describe('a retried POST /me/evaluations', () => {
+  const clientRequestId = 'request-1';
+
+  it('applies an edited title to the first evaluation', async () => {
+    const user = await createUser();
+    const { id, fileKey } = (await addEvaluation(user, { clientRequestId })).body;
+
+    const { body } = await addEvaluation(user, { clientRequestId, fileKey, title: 'Edited' });
+
+    expect(body).toMatchObject({ id, fileKey, title: 'Edited' });
+  });
+
+  it('deletes the file that it replaces', async () => {
+    const user = await createUser();
+    const { id, fileKey } = (await addEvaluation(user, { clientRequestId })).body;
+
+    const { body } = await addEvaluation(user, { clientRequestId });
+
+    expect(body.id).toBe(id);
+    expect((await user.api.get(`/files/${fileKey}`)).status).toBe(404);
+  });
+});

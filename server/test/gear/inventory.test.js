@@ -29,6 +29,17 @@ describe('POST /companies/:id/gear', () => {
     expect(listNames(await owner.api.get(`/companies/${id}/gear`))).toEqual(['Pulaski']);
   });
 
+  it('applies the fields of an edited retry to the first item', async () => {
+    const { id, owner } = await createCompany();
+    const addItem = (fields) =>
+      owner.api.post(`/companies/${id}/gear`, { ...fields, clientRequestId: 'request-1' });
+    const { body: item } = await addItem({ name: 'Pulaski', serial: 'P-7' });
+
+    const { body } = await addItem({ name: 'McLeod' }).expect(201);
+
+    expect(body).toMatchObject({ id: item.id, name: 'McLeod', serial: null });
+  });
+
   it('stores a blank serial as null', async () => {
     const { id, owner } = await createCompany();
 

@@ -151,6 +151,16 @@ describe('guests', () => {
     expect(body.rows).toHaveLength(1);
   });
 
+  it('take the fields of an edited retry', async () => {
+    const incident = await createIncident();
+    const clientRequestId = 'request-1';
+    await addGuest(incident, { name: 'Abe', clientRequestId });
+
+    const { body } = await addGuest(incident, { name: 'Abraham', clientRequestId }).expect(201);
+
+    expect(body.rows).toMatchObject([{ name: 'Abraham' }]);
+  });
+
   it('can be edited', async () => {
     const incident = await createIncident();
     const [{ id }] = (await addGuest(incident, { name: 'Abe' })).body.rows;

@@ -1,3 +1,4 @@
+import { subDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.js';
 
@@ -205,6 +206,19 @@ describe('GET /memberships/:id', () => {
     expect(body.calendar.assignments).toEqual([
       { firstDate: expect.any(String), lastDate: expect.any(String), isElsewhere: true },
     ]);
+  });
+
+  it("omits another company's finished assignment", async () => {
+    const { company, members } = await createRoster(['Ada']);
+    const opportunity = await createUrgentOpportunity(await createCompany(), {
+      startsAt: subDays(new Date(), 10),
+      endsAt: subDays(new Date(), 3),
+    });
+    await createOffer(opportunity, members[0], { status: 'accepted' });
+
+    const { body } = await company.owner.api.get(`/memberships/${members[0].membership.id}`);
+
+    expect(body.calendar.assignments).toEqual([]);
   });
 
   it("lists the company's gear that the member holds", async () => {

@@ -1,9 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { notifyCompanyAdmins } from '../../src/modules/notifications/createNotifications.js';
+import { NOTIFICATION_RETENTION_DAYS } from '../../src/modules/notifications/deleteOldNotifications.js';
 import { setUpServer } from '../support/setUpServer.js';
 import { createNotification } from './factories.js';
 
-const { server, createUser, createCompany, createAdmin, advanceClock } = setUpServer();
+const { server, createUser, createCompany, createAdmin, advanceClock, runJob } = setUpServer();
 
 async function listInbox(user, query = '') {
   return (await user.api.get(`/notifications${query}`).expect(200)).body;
@@ -109,5 +110,18 @@ describe('POST /notifications/test', () => {
     await Promise.all(Array.from({ length: 10 }, () => user.api.post('/notifications/test')));
 
     expect((await user.api.post('/notifications/test')).status).toBe(429);
+  });
+});
+
+describe('deleteOldNotifications', () => {
+  it('deletes only the notifications past NOTIFICATION_RETENTION_DAYS', async () => {
+    const user = await createNotifiedUser(['Older']);
+    advanceClock({ days: 2 });
+    await createNotification(server.context, user, { companyName: 'Newer' });
+    advanceClock({ days: NOTIFICATION_RETENTION_DAYS - 1 });
+
+    await runJob('deleteOldNotifications');
+
+    expect((await listInbox(user)).items).toMatchObject([{ title: 'Newer issued you gear' }]);
   });
 });

@@ -9,7 +9,9 @@ const {
   createCompany,
   createCompetingOffer,
   createMembership,
+  createOffer,
   createUnsentCallout,
+  createUrgentOpportunity,
   createUser,
   insertRow,
 } = setUpOffers();
@@ -145,6 +147,16 @@ describe('certifications', () => {
 });
 
 describe('other offers', () => {
+  it("names an overlapping assignment on the company's own incident", async () => {
+    const callout = await createUnsentCallout();
+    const otherIncident = await createUrgentOpportunity(callout.company, { title: 'Elk Fire' });
+    await createOffer(otherIncident, callout.member, { status: 'accepted' });
+
+    expect((await getCandidate(callout)).reasons).toEqual([
+      { code: 'already_assigned', name: 'Elk Fire' },
+    ]);
+  });
+
   it('reports an overlapping assignment without its company or incident', async () => {
     const callout = await createUnsentCallout();
     await createCompetingOffer(callout.member, {}, { status: 'accepted' });

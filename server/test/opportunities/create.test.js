@@ -104,6 +104,16 @@ describe('POST /opportunities', () => {
     expect(new Set(responses.map(({ body }) => body.id)).size).toBe(1);
   });
 
+  it('applies the fields and status of an edited retry to the first record', async () => {
+    const clientRequestId = randomUUID();
+    const { body: draft } = await postOpportunity({ clientRequestId, status: 'draft' });
+    const edits = { title: 'Engine crew', status: 'open' };
+
+    const { body } = await postOpportunity({ clientRequestId, ...edits }).expect(201);
+
+    expect(body).toMatchObject({ id: draft.id, ...edits });
+  });
+
   it('returns 403 for a member', async () => {
     await postOpportunity({}, await createMember(company)).expect(403);
   });

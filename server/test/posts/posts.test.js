@@ -75,6 +75,20 @@ describe('POST /posts', () => {
     expect(await listFeed(author)).toHaveLength(1);
   });
 
+  it('applies the text and photos of an edited retry to the first post', async () => {
+    const [keptKey, removedKey, addedKey] = await Promise.all(
+      [1, 2, 3].map(() => uploadTestFile(author, 'photo')),
+    );
+    const clientRequestId = 'request-1';
+    const { id } = await createPost(author, { clientRequestId, fileKeys: [keptKey, removedKey] });
+
+    await createPost(author, { clientRequestId, text: 'Edited', fileKeys: [addedKey, keptKey] });
+
+    expect(await listFeed(author)).toMatchObject([
+      { id, text: 'Edited', media: [{ fileKey: addedKey }, { fileKey: keptKey }] },
+    ]);
+  });
+
   it('posts as a company for its admin', async () => {
     const company = await createCompany();
 

@@ -1,12 +1,14 @@
-import { compact, groupBy, partition } from 'lodash-es';
+import { compact, partition } from 'lodash-es';
 import { ApiError } from '../../http/ApiError.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { cancelConflictingOffers } from '../offers/cancelOffers.js';
+import { buildCommitmentsSql } from '../offers/commitments.js';
 import { evaluateEligibility } from '../offers/eligibility.js';
 import { lockOffers } from '../offers/lockOffers.js';
 import { notifyOfferHolders } from '../offers/notifyOfferHolders.js';
 import { getAdministeredOpportunity } from '../opportunities/access.js';
 import { getDateRange, getLocalDate } from '../opportunities/dates.js';
+import { buildCertificationsSql } from '../opportunities/qualification.js';
 import { selectUserSummary } from '../users/summary.js';
 import { getIncidentTitle } from './incidentHeading.js';
 import { requireActiveAssignments } from './requireActiveAssignments.js';
@@ -35,25 +37,19 @@ async function evaluateExtension(context, opportunity, endsAt) {
       'offers.endsAt',
       'positionCode',
       selectUserSummary(database),
-      database.raw(
-        `exists (
-           select from offers other
-           where other.user_id = offers.user_id and other.status = 'accepted'
-             and tstzrange(other.starts_at, other.ends_at) && tstzrange(offers.ends_at, ?)
-         ) as is_committed`,
-        [endsAt],
-      ),
+      database.raw(`${buildCertificationsSql('users.id')} as certifications`),
+      database.raw(`${buildCommitmentsSql('tstzrange(offers.ends_at, :endsAt)')} as commitments`, {
+        companyId: opportunity.companyId,
+        opportunityId: opportunity.id,
+        endsAt,
+      }),
     );
-  const userIds = assignments.map(({ user }) => user.id);
-  const certifications = await database('certifications')
-    .whereIn('userId', userIds)
-    .select('userId', 'matchKeys', 'expiresOn');
-  const certificationsByUserId = groupBy(certifications, 'userId');
+
   const dateRange = getDateRange({ ...opportunity, endsAt });
 
-  return assignments.map(({ isCommitted, ...assignment }) => {
+  return assignments.map(({ certifications, commitments, ...assignment }) => {
     const { eligible, reasons } = evaluateEligibility(
-      { isCommitted, certifications: certificationsByUserId[assignment.user.id] ?? [] },
+      { certifications, commitments },
       {
         ...dateRange,
         requiredCerts: opportunity.requiredCerts,

@@ -1,5 +1,5 @@
 import { partition } from 'lodash-es';
-import { cancelOffers } from '../offers/cancelOffers.js';
+import { cancelOffers, releaseOffers } from '../offers/cancelOffers.js';
 import { updateFillStatus } from '../offers/filling.js';
 import { lockOffers } from '../offers/lockOffers.js';
 import { notifyOfferHolders } from '../offers/notifyOfferHolders.js';
@@ -12,18 +12,14 @@ async function releaseCrew(context, opportunity, adminId) {
   await updateOpportunity(context, adminId, opportunity.id, { status: 'closed' });
 }
 
-/** An assignment that has not started is cancelled instead: it reopens and leaves no history. */
+/** Reopens the members' positions. One who has not started is cancelled, which leaves no history. */
 async function releaseMembers(context, opportunity, offerIds) {
   await lockOffers(context, { opportunityIds: [opportunity.id] });
   const assignments = await requireActiveAssignments(context, opportunity, offerIds);
   const now = context.clock.now();
   const [upcoming, inProgress] = partition(assignments, ({ startsAt }) => startsAt > now);
 
-  const inProgressIds = inProgress.map(({ id }) => id);
-  await context
-    .database('offers')
-    .whereIn('id', inProgressIds)
-    .update({ endsAt: now, releasedAt: now });
+  await releaseOffers(context, inProgress, now);
   await cancelOffers(context, upcoming, 'admin_cancelled');
   await updateFillStatus(context, opportunity);
 

@@ -1,23 +1,19 @@
-import { addDays, formatISO, parseISO } from 'date-fns';
 import { partition } from 'lodash-es';
 import { runTransaction } from '../../database/runTransaction.js';
+import { addCalendarDays, getCurrentDate } from '../readiness/calendarDates.js';
 import { queryAssignedRanges } from './assignedRanges.js';
 import { countRangeDays } from './schemas.js';
 
 const DEFAULT_PAST_DAY_COUNT = 45;
 const DEFAULT_DAY_COUNT = 600;
 
-function shiftDate(date, dayCount) {
-  return formatISO(addDays(date, dayCount), { representation: 'date' });
-}
-
 /**
  * Returns the marked and assigned dates of a user. With `companyId`, the assignments of other
- * companies are flagged `isElsewhere`.
+ * companies are flagged `isElsewhere`, and omitted once they are work history.
  */
 export async function getCalendar({ database, clock }, userId, { companyId, ...range } = {}) {
-  const from = range.from ?? shiftDate(clock.now(), -DEFAULT_PAST_DAY_COUNT);
-  const to = range.to ?? shiftDate(parseISO(from), DEFAULT_DAY_COUNT);
+  const from = range.from ?? addCalendarDays(getCurrentDate({ clock }), -DEFAULT_PAST_DAY_COUNT);
+  const to = range.to ?? addCalendarDays(from, DEFAULT_DAY_COUNT);
   countRangeDays({ from, to });
 
   const days = await database('availability')
@@ -25,8 +21,14 @@ export async function getCalendar({ database, clock }, userId, { companyId, ...r
     .whereBetween('date', [from, to])
     .orderBy('date')
     .select('id', 'userId', 'date', 'state');
-  const assignedRanges = await queryAssignedRanges(database, [userId], { from, to });
-
+  const rangeQuery = queryAssignedRanges(database, [userId], { from, to });
+  if (companyId) {
+    rangeQuery.whereRaw('(opportunities.company_id = ? or offers.ends_at > ?)', [
+      companyId,
+      clock.now(),
+    ]);
+  }
+  const assignedRanges = await rangeQuery;
   const assignments = assignedRanges.map((assignment) => ({
     firstDate: assignment.firstDate,
     lastDate: assignment.lastDate,

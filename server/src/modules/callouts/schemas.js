@@ -8,18 +8,13 @@ import {
   longitudeSchema,
 } from '../../http/schemas.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
-import {
-  candidateSchema,
-  newOfferListSchema,
-  offerColumnFields,
-  windowMinutesSchema,
-} from '../offers/schemas.js';
+import { candidateSchema, newOfferListSchema, offerColumnFields } from '../offers/schemas.js';
 import {
   createOpportunitySchema,
   opportunityFields,
   opportunitySchema,
 } from '../opportunities/schemas.js';
-import { positionListSchema } from '../opportunities/termSchemas.js';
+import { positionListSchema, windowMinutesSchema } from '../opportunities/termSchemas.js';
 import { STANDARD_TERMS } from './defaults.js';
 
 const MAX_CREW_SIZE = opportunityFields.positionsNeeded.maxValue;

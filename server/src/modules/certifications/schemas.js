@@ -1,5 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import {
+  clientRequestIdSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from '../../http/schemas.js';
 import { verificationSchema } from '../readiness/verifications.js';
 
 const editableFields = {
@@ -15,6 +20,7 @@ export const createCertificationSchema = z.object({
   issuer: editableFields.issuer.default(''),
   expiresOn: editableFields.expiresOn.default(null),
   fileKey: editableFields.fileKey.default(null),
+  clientRequestId: clientRequestIdSchema,
   lowerCodes: z
     .array(z.string().max(40))
     .max(10)

@@ -8,7 +8,7 @@ import {
 import { catalog } from '../catalog/catalog.js';
 import { resolveCertification } from '../catalog/matching.js';
 import { deleteFiles, requireAttachableFile } from '../files/attachments.js';
-import { enforceRecordLimit } from '../users/recordLimit.js';
+import { enforceRecordLimit, lockProfile } from '../users/recordLimit.js';
 import { listCertifications } from './listCertifications.js';
 
 function validateDateOrder({ issuedOn, expiresOn }) {
@@ -46,29 +46,9 @@ async function lockOwnRow({ database }, userId, id) {
   return row;
 }
 
-/** Adds the certification and, with the same issuer and dates, each of `lowerCodes`. */
-export function createCertification(
-  outerContext,
-  userId,
-  { name, fileKey, lowerCodes, ...details },
-) {
-  validateDateOrder(details);
-  validateLowerCodes(name, lowerCodes);
-  const rows = [{ name, fileKey }, ...uniq(lowerCodes).map((code) => ({ name: code }))].map((row) =>
-    addMatchKeys({ ...row, ...details, userId }),
-  );
-
-  return runTransaction(outerContext, async (context) => {
-    if (fileKey) {
-      await requireAttachableFile(context, { fileKey, userId, purpose: 'document' });
-    }
-    const [{ id }] = await context.database('certifications').insert(rows, ['id']);
-    await enforceRecordLimit(context, 'certifications', userId);
-    return getOwnCertification(context, userId, id);
-  });
-}
-
 async function applyChanges(context, row, changes) {
+  if (isMatch(row, changes)) return;
+
   const { id, userId } = row;
   const updatedRow = addMatchKeys({ ...row, ...changes });
   const { fileKey } = updatedRow;
@@ -83,11 +63,51 @@ async function applyChanges(context, row, changes) {
   if (isFileChanged) await deleteFiles(context, [row.fileKey]);
 }
 
+/** An entry's clientRequestId names its parent, so that a retry replaces the earlier entries. */
+async function replaceLowerEntries({ database }, { id, userId }, lowerCodes, details) {
+  await database('certifications')
+    .where({ userId })
+    .whereRaw('starts_with(client_request_id, ?)', [`${id}:`])
+    .delete();
+  if (lowerCodes.length === 0) return;
+
+  await database('certifications').insert(
+    uniq(lowerCodes).map((code) =>
+      addMatchKeys({ ...details, name: code, userId, clientRequestId: `${id}:${code}` }),
+    ),
+  );
+}
+
+/**
+ * Adds the certification and, with the same issuer and dates, each of `lowerCodes`. A retry with
+ * the same `clientRequestId` applies its fields to the first certification.
+ */
+export function createCertification(outerContext, userId, input) {
+  const { name, fileKey, lowerCodes, clientRequestId, ...details } = input;
+  validateDateOrder(details);
+  validateLowerCodes(name, lowerCodes);
+
+  return runTransaction(outerContext, async (context) => {
+    await lockProfile(context, userId);
+    // The merge changes nothing; it makes a retry return the stored row.
+    const [row] = await context
+      .database('certifications')
+      .insert(addMatchKeys({ ...details, name, userId, clientRequestId }))
+      .onConflict(['userId', 'clientRequestId'])
+      .merge(['clientRequestId'])
+      .returning('*');
+    await applyChanges(context, row, { ...details, name, fileKey });
+    await replaceLowerEntries(context, row, lowerCodes, details);
+    await enforceRecordLimit(context, 'certifications', userId);
+    return getOwnCertification(context, userId, row.id);
+  });
+}
+
 /** Any changed value clears the verifications. A replaced card file is deleted. */
 export function updateCertification(outerContext, userId, id, changes) {
   return runTransaction(outerContext, async (context) => {
     const row = await lockOwnRow(context, userId, id);
-    if (!isMatch(row, changes)) await applyChanges(context, row, changes);
+    await applyChanges(context, row, changes);
     return getOwnCertification(context, userId, id);
   });
 }

@@ -39,20 +39,24 @@ async function replaceLogo(context, userId, company, logoKey) {
   await deleteFiles(context, [company.logoKey]);
 }
 
-export function createCompany(outerContext, userId, { logoKey, ...fields }) {
+/** A retry with the same `clientRequestId` applies its fields to the first company. */
+export function createCompany(
+  outerContext,
+  userId,
+  { clientRequestId, logoKey = null, ...fields },
+) {
   return runTransaction(outerContext, async (context) => {
     const { database, clock } = context;
-    // A retry conflicts on clientRequestId and returns the company of the first attempt.
     const [company] = await database('companies')
-      .insert({ ...fields, createdBy: userId, createdAt: clock.now() })
+      .insert({ ...fields, clientRequestId, createdBy: userId, createdAt: clock.now() })
       .onConflict(['createdBy', 'clientRequestId'])
       .ignore()
       .returning(COMPANY_COLUMNS);
     if (!company) {
       const { id } = await database('companies')
-        .where({ createdBy: userId, clientRequestId: fields.clientRequestId })
+        .where({ createdBy: userId, clientRequestId })
         .first('id');
-      return getCompany(context, userId, id);
+      return updateCompany(context, userId, id, { description: '', ...fields, logoKey });
     }
 
     await database('companyAdmins').insert({ companyId: company.id, userId, role: 'owner' });

@@ -46,7 +46,7 @@ export const createCrewSchema = z.object({
 
 export const updateCrewSchema = createCrewSchema.partial();
 
-export const crewSummarySchema = z
+const crewSummarySchema = z
   .strictObject({
     id: idSchema,
     companyId: idSchema,

@@ -1,15 +1,25 @@
 import { z } from 'zod';
-import { createTextSchema, dateSchema, idSchema } from '../../http/schemas.js';
+import {
+  clientRequestIdSchema,
+  createTextSchema,
+  dateSchema,
+  idSchema,
+} from '../../http/schemas.js';
 
-export const createEvaluationSchema = z.object({
+const editableFields = {
   title: createTextSchema(3, 120),
   evaluatedOn: dateSchema,
   fileKey: idSchema,
+};
+
+export const createEvaluationSchema = z.object({
+  ...editableFields,
+  clientRequestId: clientRequestIdSchema,
 });
 
 export const evaluationSchema = z
   .strictObject({
-    ...createEvaluationSchema.shape,
+    ...editableFields,
     id: idSchema,
     userId: idSchema,
     mimeType: z.string(),

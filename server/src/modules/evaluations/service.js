@@ -3,15 +3,18 @@ import { runTransaction } from '../../database/runTransaction.js';
 import { createForbiddenError, createNotFoundError } from '../../http/ApiError.js';
 import { deleteFiles, requireAttachableFile } from '../files/attachments.js';
 import { requirePrivateRecordAccess } from '../users/privacy.js';
-import { enforceRecordLimit } from '../users/recordLimit.js';
+import { enforceRecordLimit, lockProfile } from '../users/recordLimit.js';
 
-/** Returns one page, newest first. The caller checks access. */
-export function fetchEvaluationPage({ database }, userId, page) {
-  const query = database('evaluations')
+function queryEvaluations({ database }, userId) {
+  return database('evaluations')
     .join('files', 'files.key', 'evaluations.fileKey')
     .where({ userId })
-    .select('evaluations.*', 'mimeType', 'sizeBytes');
-  return fetchPage(query, page, {
+    .select('id', 'userId', 'title', 'evaluatedOn', 'fileKey', 'mimeType', 'sizeBytes');
+}
+
+/** Returns one page, newest first. The caller checks access. */
+export function fetchEvaluationPage(context, userId, page) {
+  return fetchPage(queryEvaluations(context, userId), page, {
     sortColumn: 'evaluatedOn',
     idColumn: 'id',
     sortField: 'evaluatedOn',
@@ -24,19 +27,26 @@ export async function listEvaluations(context, viewerId, userId, page) {
   return fetchEvaluationPage(context, userId, page);
 }
 
+/** A retry with the same `clientRequestId` applies its fields to the first evaluation. */
 export function createEvaluation(outerContext, userId, input) {
+  const { fileKey, clientRequestId } = input;
   return runTransaction(outerContext, async (context) => {
-    const { mimeType, sizeBytes } = await requireAttachableFile(context, {
-      fileKey: input.fileKey,
-      userId,
-      purpose: 'document',
-    });
-    const [evaluation] = await context
+    await lockProfile(context, userId);
+    const previous =
+      clientRequestId &&
+      (await queryEvaluations(context, userId).where({ clientRequestId }).first());
+    const isNewFile = previous?.fileKey !== fileKey.toLowerCase();
+    if (isNewFile) await requireAttachableFile(context, { fileKey, userId, purpose: 'document' });
+
+    const [{ id }] = await context
       .database('evaluations')
       .insert({ ...input, userId })
-      .returning('*');
+      .onConflict(['userId', 'clientRequestId'])
+      .merge()
+      .returning('id');
+    if (previous && isNewFile) await deleteFiles(context, [previous.fileKey]);
     await enforceRecordLimit(context, 'evaluations', userId);
-    return { ...evaluation, mimeType, sizeBytes };
+    return queryEvaluations(context, userId).where({ id }).first();
   });
 }
 

@@ -5,22 +5,23 @@ import { requireCompanyAdmin } from '../companies/access.js';
 import { recordGearEvents } from './history.js';
 import { getGearItem, lockGearItem } from './queries.js';
 
-export function createGearItem(outerContext, adminId, companyId, input) {
+/** A retry with the same `clientRequestId` applies its fields to the first item. */
+export function createGearItem(outerContext, adminId, companyId, { clientRequestId, ...fields }) {
   return runTransaction(outerContext, async (context) => {
     const { database, clock } = context;
     await requireCompanyAdmin(context, companyId, adminId);
 
-    const insertedItems = await database('gearItems')
-      .insert({ ...input, companyId, createdAt: clock.now() })
+    const [item] = await database('gearItems')
+      .insert({ ...fields, companyId, clientRequestId, createdAt: clock.now() })
       .onConflict(['companyId', 'clientRequestId'])
       .ignore()
       .returning('*');
-    await recordGearEvents(context, insertedItems, { type: 'added', adminId });
+    if (!item) {
+      const { id } = await database('gearItems').where({ companyId, clientRequestId }).first('id');
+      return updateGearItem(context, adminId, id, { serial: null, ...fields });
+    }
 
-    const { clientRequestId } = input;
-    const item =
-      insertedItems[0] ??
-      (await database('gearItems').where({ companyId, clientRequestId }).first('id'));
+    await recordGearEvents(context, [item], { type: 'added', adminId });
     return getGearItem(context, adminId, item.id);
   });
 }

@@ -1,10 +1,7 @@
-import { chunk, groupBy } from 'lodash-es';
+import { groupBy } from 'lodash-es';
 import { runTransaction } from '../../database/runTransaction.js';
 import { createNotifications } from '../notifications/createNotifications.js';
 import { getOverdueCutoffDate } from './dueDates.js';
-
-// Keeps each insert below PostgreSQL's limit of 65,535 bind parameters.
-const NOTIFICATION_BATCH_SIZE = 1000;
 
 /** Flags and returns the newly overdue items. A concurrent sweep waits and then matches none. */
 async function claimOverdueItems({ database, clock }) {
@@ -43,10 +40,7 @@ function sendOverdueGearReminders(outerContext) {
   return runTransaction(outerContext, async (context) => {
     const items = await claimOverdueItems(context);
     const groups = groupBy(items, (item) => `${item.companyId} ${item.assignedTo} ${item.dueBack}`);
-    const reminders = Object.values(groups).flatMap(buildReminders);
-    for (const batch of chunk(reminders, NOTIFICATION_BATCH_SIZE)) {
-      await createNotifications(context, batch);
-    }
+    await createNotifications(context, Object.values(groups).flatMap(buildReminders));
   });
 }
 

@@ -1,5 +1,6 @@
 import { createRequire } from 'node:module';
 import { buffer } from 'node:stream/consumers';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import PDFDocument from 'pdfkit';
 import { buildManifestText, formatTimestamp } from './buildManifestText.js';
 
@@ -43,15 +44,20 @@ function getPeopleRowStyle(rowIndex) {
   return rowIndex % 2 === 0 ? { backgroundColor: STRIPE_COLOR } : {};
 }
 
-function drawPeople(document, columnTitles, people) {
+async function drawPeople(document, columnTitles, people) {
   document.font('regular').fontSize(BODY_FONT_SIZE);
-  document.table({
+  const table = document.table({
     headerRows: 1,
     defaultStyle: { border: [0, 0, 0.5, 0], borderColor: COLORS.rule, padding: [4.5, 5] },
     columnStyles: PEOPLE_COLUMN_WIDTHS,
     rowStyles: getPeopleRowStyle,
-    data: [columnTitles, ...people.map((cells) => cells.map(collapseWhitespace))],
   });
+  // Text layout is synchronous and slow, so other requests run between rows.
+  for (const cells of [columnTitles, ...people]) {
+    await yieldToEventLoop();
+    table.row(cells.map(collapseWhitespace));
+  }
+  table.end();
 }
 
 function drawFooters(document, { title, notice, printedAt }) {
@@ -72,7 +78,7 @@ function drawFooters(document, { title, notice, printedAt }) {
   }
 }
 
-export function renderManifestPdf(manifest, now) {
+export async function renderManifestPdf(manifest, now) {
   const { title, opportunity } = manifest;
   const { heading, notice, orderDetails, columnTitles, people } = buildManifestText(manifest);
   const document = new PDFDocument({
@@ -86,7 +92,7 @@ export function renderManifestPdf(manifest, now) {
 
   drawHeading(document, heading, title);
   drawOrderDetails(document, orderDetails);
-  drawPeople(document, columnTitles, people);
+  await drawPeople(document, columnTitles, people);
   drawFooters(document, { title, notice, printedAt: formatTimestamp(now, opportunity.timeZone) });
   document.end();
   return buffer(document);

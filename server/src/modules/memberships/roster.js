@@ -6,7 +6,7 @@ import { summarizeAvailability } from '../availability/summarizeAvailability.js'
 import { resolveCertification, resolveKeys } from '../catalog/matching.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
 import { requireCompanyAdmin } from '../companies/access.js';
-import { getLocalDate } from '../opportunities/dates.js';
+import { getCurrentDate } from '../readiness/calendarDates.js';
 import { getMembershipRow } from './access.js';
 import {
   buildFoldedName,
@@ -21,7 +21,7 @@ const MAX_SEARCH_WORD_COUNT = 8;
 const POSITION_CODES = new Set(positionCodeSchema.options);
 
 function resolveRange(clock, { from, to } = {}) {
-  const firstDate = from ?? to ?? getLocalDate(clock.now(), 'UTC');
+  const firstDate = from ?? to ?? getCurrentDate({ clock });
   return { from: firstDate, to: to ?? firstDate };
 }
 
@@ -70,7 +70,7 @@ function applyFilters(database, query, { search, status, certification }, range)
   }
   for (const word of search ? search.split(/\s+/, MAX_SEARCH_WORD_COUNT) : []) {
     const pattern = buildContainsPattern(word);
-    query.whereRaw(`(? like fold_text(?) or ${EMAIL_SQL} ilike ?)`, [
+    query.whereRaw(`(? like normalize_search_text(?) or ${EMAIL_SQL} ilike ?)`, [
       buildFoldedName(database),
       pattern,
       pattern,

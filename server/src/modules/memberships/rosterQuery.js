@@ -41,7 +41,7 @@ export function queryRosterMembers(database, companyId) {
 
 /** The member's name without case or accents, for sorting and searching. */
 export function buildFoldedName(database) {
-  return database.raw(`fold_text(${NAME_SQL})`);
+  return database.raw(`normalize_search_text(${NAME_SQL})`);
 }
 
 export function getRosterRow({ database }, { id, companyId }) {

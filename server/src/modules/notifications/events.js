@@ -1,4 +1,3 @@
-import { accountEvents } from '../accounts/events.js';
 import { applicationEvents } from '../applications/events.js';
 import { assignmentEvents } from '../assignments/events.js';
 import { calloutEvents } from '../callouts/events.js';
@@ -20,7 +19,6 @@ import { testAlertEvents } from './testAlertEvents.js';
 
 /** @type {Record<string, NotificationEvent>} */
 export const notificationEvents = {
-  ...accountEvents,
   ...companyEvents,
   ...membershipEvents,
   ...readinessEvents,

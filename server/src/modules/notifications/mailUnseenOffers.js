@@ -1,7 +1,7 @@
 import { subMinutes } from 'date-fns';
 import { chunk } from 'lodash-es';
 import { buildAppLink } from './appLinks.js';
-import { renderOfferMail } from './renderOfferMail.js';
+import { buildOfferMail } from './offerMail.js';
 
 const UNSEEN_MINUTES = 2;
 // SMTP servers limit simultaneous connections per sender.
@@ -49,7 +49,7 @@ async function mailOffer(context, offer) {
   const { database, mailSender, logger } = context;
   const link = buildAppLink(context, `offers/${offer.id}`);
   try {
-    await mailSender.send({ to: offer.email, ...renderOfferMail(offer, link) });
+    await mailSender.send(buildOfferMail(offer, link));
   } catch (error) {
     logger.warn({ code: error.code, offerId: offer.id }, 'offer mail failed; the next run retries');
     await database('offerMails').where({ offerId: offer.id }).delete();

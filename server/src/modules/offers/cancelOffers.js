@@ -9,6 +9,12 @@ export async function cancelOffers({ database }, offers, cancelReason) {
   await database('offers').whereIn('id', offerIds).update({ status: 'cancelled', cancelReason });
 }
 
+/** Ends the accepted `offers`, which the caller has locked and which are in progress at `now`. */
+export async function releaseOffers({ database }, offers, now) {
+  const offerIds = offers.map(({ id }) => id);
+  await database('offers').whereIn('id', offerIds).update({ endsAt: now, releasedAt: now });
+}
+
 /**
  * Cancels the pending offers that overlap an accepted offer of the same worker, for `userIds` or
  * for everyone. It skips rows that another transaction has locked, so it never waits; the

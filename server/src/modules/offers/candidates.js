@@ -2,7 +2,9 @@ import { min, subHours } from 'date-fns';
 import { pick } from 'lodash-es';
 import { fetchPage } from '../../database/fetchPage.js';
 import { getDateRange } from '../opportunities/dates.js';
+import { buildCertificationsSql } from '../opportunities/qualification.js';
 import { selectUserSummary } from '../users/summary.js';
+import { buildCommitmentsSql } from './commitments.js';
 import { evaluateEligibility } from './eligibility.js';
 import { getOfferRange } from './offerState.js';
 import { candidateSchema } from './schemas.js';
@@ -13,10 +15,8 @@ const FULL_ASSIGNMENT_DAY = 14;
 
 const MEMBER_FACTS_JOIN = `
   cross join lateral (
-    select coalesce(
-      json_agg(json_build_object('matchKeys', match_keys, 'expiresOn', expires_on)), '[]'
-    ) as certifications
-    from certifications where user_id = users.id
+    select ${buildCertificationsSql('users.id')} as certifications,
+      ${buildCommitmentsSql('tstzrange(:startsAt, :endsAt)')} as commitments
   ) held
   cross join lateral (
     select
@@ -28,10 +28,6 @@ const MEMBER_FACTS_JOIN = `
   cross join lateral (
     select
       count(*) filter (
-        where opportunity_id is distinct from :opportunityId
-          and tstzrange(starts_at, ends_at) && tstzrange(:startsAt, :endsAt)
-      ) > 0 as is_committed,
-      count(*) filter (
         where ends_at > :restStart and ends_at <= :now
           and ends_at - starts_at > interval '${FULL_ASSIGNMENT_DAY - 1} days'
       ) > 0 as is_resting,
@@ -40,7 +36,8 @@ const MEMBER_FACTS_JOIN = `
   ) assigned
   left join lateral (
     select case when status = 'sent' and expires_at <= :now then 'expired' else status end
-      as previous_offer_status
+      as previous_offer_status,
+      released_at is not null as is_released
     from offers where user_id = users.id and opportunity_id = :opportunityId
     order by status in ('sent', 'accepted') desc, sent_at desc limit 1
   ) previous on true`;
@@ -58,6 +55,7 @@ function selectMembers({ database, clock }, terms, { firstDate, lastDate, offerR
   const now = clock.now();
   const bindings = {
     ...(offerRange ?? getOfferRange(terms, now)),
+    companyId: terms.companyId,
     opportunityId: terms.id ?? null,
     restStart: subHours(now, REST_HOURS),
     firstDate,
@@ -80,6 +78,7 @@ function buildCandidate(member, requirements) {
     positionsOfInterest: member.positionsOfInterest,
     yearsExperience: member.yearsExperience,
     lastAssignmentEndedAt: member.lastAssignmentEndedAt,
+    isCommitted: member.commitments.length > 0,
     isResting: member.isResting,
     previousOfferStatus: member.previousOfferStatus,
   };

@@ -1,6 +1,7 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { isEqual, uniqWith } from 'lodash-es';
 import { findUnmetRequirements } from '../catalog/matching.js';
+import { buildCommitmentReason } from './commitments.js';
 
 const LIVE_OFFER_REASON_CODES = { sent: 'already_offered', accepted: 'already_accepted' };
 
@@ -35,8 +36,10 @@ export function evaluateEligibility(member, { requiredCerts, positionCodes, firs
   const reasons = listCertificationReasons(certifications, requiredCerts, lastDate);
   if (qualifiedPositionCodes.length === 0) reasons.push(...positionReasons);
   if (unavailableDates) reasons.push({ code: 'unavailable', dates: unavailableDates });
-  if (member.isCommitted) reasons.push({ code: 'committed_elsewhere' });
-  if (previousOfferStatus in LIVE_OFFER_REASON_CODES) {
+  reasons.push(...member.commitments.map(buildCommitmentReason));
+  if (member.isReleased) {
+    reasons.push({ code: 'already_released' });
+  } else if (previousOfferStatus in LIVE_OFFER_REASON_CODES) {
     reasons.push({ code: LIVE_OFFER_REASON_CODES[previousOfferStatus] });
   }
 

@@ -1,6 +1,6 @@
 import { partition, pickBy } from 'lodash-es';
 import { notifyCompanyAdmins } from '../notifications/createNotifications.js';
-import { cancelOffers } from './cancelOffers.js';
+import { cancelOffers, releaseOffers } from './cancelOffers.js';
 import { updateFillStatus } from './filling.js';
 import { lockOffers } from './lockOffers.js';
 import { notifyOfferHolders } from './notifyOfferHolders.js';
@@ -19,11 +19,6 @@ function lockOpportunities({ database }, { companyId, opportunityId, userId }) {
     .whereIn('id', liveOffers)
     .orderBy('id')
     .forNoKeyUpdate();
-}
-
-async function releaseAssignments({ database }, assignments, now) {
-  const offerIds = assignments.map(({ id }) => id);
-  await database('offers').whereIn('id', offerIds).update({ endsAt: now, releasedAt: now });
 }
 
 async function notifyAdminsOfDeparture(context, opportunities, assignments) {
@@ -59,7 +54,7 @@ export async function endOffers(context, scope) {
   // Deleting an account deletes its history too, so none of its offers may keep a position filled.
   const cancelledOffers =
     cancelReason === 'account_deleted' ? offers : [...pendingOffers, ...upcoming];
-  await releaseAssignments(context, inProgress, now);
+  await releaseOffers(context, inProgress, now);
   await cancelOffers(context, cancelledOffers, cancelReason);
 
   if (WORKER_INITIATED_REASONS.includes(cancelReason)) {

@@ -1,5 +1,6 @@
 import { ApiError } from '../../http/ApiError.js';
 import { notifyCompanyAdmins } from '../notifications/createNotifications.js';
+import { ACCEPTED_COUNT_SQL, buildFillsOpeningCondition } from '../opportunities/acceptedCount.js';
 import { cancelOffers } from './cancelOffers.js';
 import { lockOffers } from './lockOffers.js';
 import { notifyOfferHolders } from './notifyOfferHolders.js';
@@ -26,17 +27,18 @@ function buildOpening({ code, count }, { acceptedCount = 0, sentCount = 0 } = {}
 export async function countOpenings({ database, clock }, opportunity) {
   const opportunityId = opportunity.id;
   if (!opportunity.urgent) {
-    const [counts] = await database('applications')
-      .where({ opportunityId, status: 'accepted' })
-      .count({ acceptedCount: '*' });
+    const counts = await database('opportunities')
+      .where({ id: opportunityId })
+      .first(database.raw(`${ACCEPTED_COUNT_SQL} as accepted_count`));
     return [buildOpening({ code: null, count: opportunity.positionsNeeded }, counts)];
   }
 
   const { rows } = await database.raw(
     `select position_code,
-       count(*) filter (where status = 'accepted') as accepted_count,
-       count(*) filter (where status = 'sent' and expires_at > :now) as sent_count
-     from offers where opportunity_id = :opportunityId group by position_code`,
+       count(*) filter (where ${buildFillsOpeningCondition('offers')}) as accepted_count,
+      count(*) filter (where offers.status = 'sent' and expires_at > :now) as sent_count
+    from offers join opportunities on opportunities.id = offers.opportunity_id
+    where opportunity_id = :opportunityId group by position_code`,
     { opportunityId, now: clock.now() },
   );
   const countsByCode = new Map(rows.map((row) => [row.positionCode, row]));

@@ -3,6 +3,7 @@ import { fetchPage } from '../../database/fetchPage.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { requireCompanyAdmin } from '../companies/access.js';
 import { selectCompanySummary } from '../companies/summary.js';
+import { buildFillsOpeningCondition } from '../opportunities/acceptedCount.js';
 import { serializeOpportunity } from '../opportunities/serializeOpportunity.js';
 import { selectUserSummary } from '../users/summary.js';
 import { listOfferPositions } from './filling.js';
@@ -11,7 +12,9 @@ import { offerColumnFields } from './schemas.js';
 
 const ACCEPTED_COUNT_COLUMN = `(
   select count(*) from offers accepted
-  where accepted.opportunity_id = offers.opportunity_id and accepted.status = 'accepted'
+  join opportunities on opportunities.id = accepted.opportunity_id
+  where accepted.opportunity_id = offers.opportunity_id
+    and ${buildFillsOpeningCondition('accepted')}
     and accepted.position_code is not distinct from offers.position_code
 ) as accepted_count`;
 

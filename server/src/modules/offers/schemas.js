@@ -12,13 +12,12 @@ import {
 import { positionCodeSchema } from '../catalog/schemas.js';
 import { companySummarySchema } from '../companies/summary.js';
 import { opportunitySchema } from '../opportunities/schemas.js';
-import { paySchema } from '../opportunities/termSchemas.js';
+import { paySchema, windowMinutesSchema } from '../opportunities/termSchemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
 const MAX_OFFERS_PER_REQUEST = 500;
 
-export const offerStatusSchema = z.enum(['sent', 'accepted', 'declined', 'expired', 'cancelled']);
-export const windowMinutesSchema = z.int().min(30).max(720);
+const offerStatusSchema = z.enum(['sent', 'accepted', 'declined', 'expired', 'cancelled']);
 
 const cancelReasonSchema = z.enum([
   'position_filled',
@@ -77,7 +76,7 @@ export const memberOfferSchema = z
   })
   .meta({ id: 'MemberOffer' });
 
-export const openingSchema = z
+const openingSchema = z
   .strictObject({
     positionCode: allowNull(positionCodeSchema),
     neededCount: z.int(),
@@ -101,11 +100,16 @@ export const ineligibilityReasonSchema = z
       'certification_missing',
       'certification_expiring',
       'committed_elsewhere',
+      'already_assigned',
       'already_offered',
       'already_accepted',
+      'already_released',
     ]),
     dates: z.array(dateSchema).optional(),
-    name: z.string().optional(),
+    name: z
+      .string()
+      .optional()
+      .describe('The certification, or for already_assigned the incident.'),
     expiresOn: dateSchema.optional(),
   })
   .meta({ id: 'IneligibilityReason' });

@@ -52,7 +52,7 @@ async function requireStillEligible(context, opportunity, offer) {
   if (reasons.length === 0) return;
 
   const codes = reasons.map(({ code }) => code);
-  if (codes.includes('committed_elsewhere')) throw createCommittedError(offer);
+  if (candidate?.isCommitted) throw createCommittedError(offer);
   throw new ApiError(409, 'no_longer_eligible', `worker is not eligible: ${codes.join(', ')}`, {
     params: { reasons },
   });

@@ -12,7 +12,7 @@ import {
   coordinateQuerySchema,
 } from './listSchemas.js';
 import { createOpportunitySchema, updateOpportunitySchema } from './schemas.js';
-import { createOpportunity, deleteDraft } from './service.js';
+import { deleteDraft, submitOpportunity } from './service.js';
 import { updateOpportunity } from './updateOpportunity.js';
 
 export const opportunityRoutes = [
@@ -34,7 +34,7 @@ export const opportunityRoutes = [
     status: 201,
     response: opportunityDetailSchema,
     handle: async (context, { user, body }) => {
-      const { id } = await createOpportunity(context, user.id, body);
+      const id = await submitOpportunity(context, user.id, body);
       return getOpportunityDetail(context, user.id, id);
     },
   },

@@ -9,7 +9,12 @@ import {
   timestampSchema,
 } from '../../http/schemas.js';
 import { regionSchema } from '../catalog/schemas.js';
-import { paySchema, positionListSchema, positionSchema } from './termSchemas.js';
+import {
+  paySchema,
+  positionListSchema,
+  positionSchema,
+  windowMinutesSchema,
+} from './termSchemas.js';
 
 export const kindSchema = z.enum(['job', 'training', 'event']);
 export const statusSchema = z.enum(['draft', 'open', 'filled', 'closed']);
@@ -35,7 +40,7 @@ export const opportunityFields = {
   reportLocation: allowNull(locationSchema).optional(),
   crewId: idSchema.nullish(),
   backfill: z.boolean().optional(),
-  offerWindowMinutes: z.int().min(30).max(720).optional(),
+  offerWindowMinutes: windowMinutesSchema.optional(),
 };
 
 export const createOpportunitySchema = z.object({

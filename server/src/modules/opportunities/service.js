@@ -1,9 +1,11 @@
+import { omit } from 'lodash-es';
 import { runTransaction } from '../../database/runTransaction.js';
 import { ApiError } from '../../http/ApiError.js';
 import { requireCompanyAdmin } from '../companies/access.js';
 import { getAdministeredOpportunity } from './access.js';
 import { notifyRoster } from './notifyRoster.js';
 import { buildTermColumns, validateTerms } from './terms.js';
+import { updateOpportunity } from './updateOpportunity.js';
 
 /**
  * Returns the new `opportunities` row with `isRetry: false`. When `input.clientRequestId` was used
@@ -41,6 +43,16 @@ export function createOpportunity(outerContext, userId, input, { notifiesRoster 
     if (notifiesRoster) await notifyRoster(context, opportunity, userId);
     return { ...opportunity, isRetry: false };
   });
+}
+
+/** Returns the opportunity's id. A retry applies its fields and status to the first record. */
+export async function submitOpportunity(context, userId, input) {
+  const { id, isRetry } = await createOpportunity(context, userId, input);
+  if (isRetry) {
+    const changes = omit(input, 'companyId', 'clientRequestId');
+    await updateOpportunity(context, userId, id, { status: 'open', ...changes });
+  }
+  return id;
 }
 
 export function deleteDraft(outerContext, userId, opportunityId) {

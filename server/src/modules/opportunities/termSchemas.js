@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { allowNull } from '../../http/schemas.js';
 import { positionCodeSchema } from '../catalog/schemas.js';
 
+export const windowMinutesSchema = z.int().min(30).max(720);
+
 export const paySchema = z
   .object({
     amount: z.number().min(0).max(1_000_000),

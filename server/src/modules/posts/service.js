@@ -1,3 +1,4 @@
+import { difference, isEqual, map } from 'lodash-es';
 import { runTransaction } from '../../database/runTransaction.js';
 import {
   createForbiddenError,
@@ -5,19 +6,27 @@ import {
   createValidationError,
 } from '../../http/ApiError.js';
 import { findAdminRole, requireCompanyAdmin } from '../companies/access.js';
+import { deleteFiles } from '../files/attachments.js';
 import { attachMedia } from '../files/mediaItems.js';
 import { selectVisiblePosts } from './access.js';
 import { deletePosts } from './deleteUserPosts.js';
 import { getPost } from './feed.js';
 import { HIDING_REPORT_COUNT } from './limits.js';
 
-async function attachPostMedia(context, postId, userId, fileKeys) {
+async function replacePostMedia(context, postId, userId, fileKeys) {
+  const queryMedia = () => context.database('media').where({ postId });
+  const previousKeys = await queryMedia().orderBy('sortIndex').pluck('file_key');
+  if (isEqual(previousKeys, fileKeys)) return;
+
+  await queryMedia().delete();
   const files = await attachMedia(context, { postId, fileKeys, userId });
   if (files.length > 1 && files.some(({ purpose }) => purpose === 'video')) {
     throw createValidationError({ fileKeys: 'must be photos or a single video' });
   }
+  await deleteFiles(context, difference(previousKeys, map(files, 'key')));
 }
 
+/** A retry with the same `clientRequestId` applies its fields to the first post. */
 export function createPost(outerContext, authorId, { text, companyId, fileKeys, clientRequestId }) {
   return runTransaction(outerContext, async (context) => {
     const { database, clock } = context;
@@ -26,13 +35,9 @@ export function createPost(outerContext, authorId, { text, companyId, fileKeys, 
     const [post] = await database('posts')
       .insert({ authorId, companyId, text, clientRequestId, createdAt: clock.now() })
       .onConflict(['authorId', 'clientRequestId'])
-      .ignore()
+      .merge(['companyId', 'text'])
       .returning('id');
-    if (!post) {
-      const existingPost = await database('posts').where({ authorId, clientRequestId }).first('id');
-      return getPost(context, authorId, existingPost.id);
-    }
-    await attachPostMedia(context, post.id, authorId, fileKeys);
+    await replacePostMedia(context, post.id, authorId, fileKeys);
     return getPost(context, authorId, post.id);
   });
 }

@@ -1,6 +1,6 @@
 import { ApiError } from '../../http/ApiError.js';
 
-export const MAX_ROW_COUNT = 2000;
+const MAX_ROW_COUNT = 2000;
 export const MAX_FILE_MEGABYTES = 1;
 
 export function requireRowLimit(rowCount) {

@@ -1,3 +1,5 @@
+import { renderMail } from './renderMail.js';
+
 const TEMPLATES = {
   en: ({ companyName, title, deadline, link }) => ({
     subject: `Offer from ${companyName}: ${title}`,
@@ -19,8 +21,7 @@ const TEMPLATES = {
   }),
 };
 
-/** Returns the `subject` and plain `text` of the mail for an unseen offer. */
-export function renderOfferMail(offer, link) {
+export function buildOfferMail(offer, link) {
   const deadline = offer.expiresAt.toLocaleString(`${offer.language}-US`, {
     weekday: 'long',
     hour: 'numeric',
@@ -28,6 +29,5 @@ export function renderOfferMail(offer, link) {
     timeZone: offer.reportTimeZone ?? offer.timeZone,
     timeZoneName: 'short',
   });
-  const { subject, paragraphs } = TEMPLATES[offer.language]({ ...offer, deadline, link });
-  return { subject, text: paragraphs.join('\n\n') };
+  return renderMail(TEMPLATES, offer, { ...offer, deadline, link });
 }
