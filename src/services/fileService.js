@@ -1,4 +1,9 @@
-import { apiClient, getAuthorizationHeaders, requireNetwork } from './apiClient';
+import {
+  apiClient,
+  endRejectedSession,
+  getAuthorizationHeaders,
+  requireNetwork,
+} from './apiClient';
 import { ApiError, createResponseError } from './ApiError';
 import { getFileSource } from './getFileSource';
 
@@ -7,8 +12,9 @@ import { getFileSource } from './getFileSource';
 const DOWNLOAD_ERROR_CODES = { 401: 'unauthenticated', 403: 'forbidden', 404: 'not_found' };
 const EXTENSIONS = { 'application/pdf': '.pdf', 'image/jpeg': '.jpg', 'image/png': '.png' };
 
-function convertTransferError({ status, message }) {
+function convertTransferError({ status, message }, requestHeaders) {
   if (!status) throw new ApiError({ code: 'unreachable', message });
+  endRejectedSession(status, requestHeaders);
   const code = DOWNLOAD_ERROR_CODES[status];
   throw createResponseError(status, code && { error: { code } });
 }
@@ -21,9 +27,11 @@ function parseBody(text) {
 async function sendFile(fileTransfer, uri, { path, params, ...options }) {
   requireNetwork();
   const url = apiClient.getUri({ url: path, params });
+  const headers = getAuthorizationHeaders();
   const { status, body } = await fileTransfer
-    .upload(uri, { url, headers: getAuthorizationHeaders(), ...options })
-    .catch(convertTransferError);
+    .upload(uri, { url, headers, ...options })
+    .catch((error) => convertTransferError(error, headers));
+  endRejectedSession(status, headers);
   if (status >= 300) throw createResponseError(status, parseBody(body));
   return parseBody(body);
 }
@@ -56,7 +64,9 @@ function addExtension(fileName, mimeType) {
 
 function downloadSource(fileTransfer, source, entry) {
   requireNetwork();
-  return fileTransfer.download(source, entry).catch(convertTransferError);
+  return fileTransfer
+    .download(source, entry)
+    .catch((error) => convertTransferError(error, source.headers));
 }
 
 /**
