@@ -1,11 +1,14 @@
+import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Column, Contours, IconTile, Screen, ScrollBody, Text } from '../../../components';
+import appMark from '../../../../assets/splash-icon.png';
+import { Column, Contours, Row, Screen, ScrollBody, Text } from '../../../components';
 import { SPACING } from '../../../constants/tokens';
 import { useStyles } from '../../../hooks/useStyles';
 
-const BANNER_HEIGHT_RATIO = 0.36;
+const BANNER_HEIGHT_RATIO = 0.3;
+const MARK_SIZE = 52;
 
 function Banner() {
   const { t } = useTranslation('auth');
@@ -15,20 +18,20 @@ function Banner() {
 
   return (
     <Column
-      gap="lg"
+      gap="md"
       style={[
         styles.banner,
         { minHeight: height * BANNER_HEIGHT_RATIO, paddingTop: top + SPACING.xl },
       ]}
     >
       <Contours x={width * 0.8} />
-      <IconTile icon="flame" tone="brand" size={60} />
-      <Column gap="xs">
+      <Row gap="md">
+        <Image source={appMark} accessibilityLabel="" style={styles.mark} />
         <Text role="heading" variant="display" color="onHeader">
           Handline
         </Text>
-        <Text color="onHeaderSecondary">{t('tagline')}</Text>
-      </Column>
+      </Row>
+      <Text color="onHeaderSecondary">{t('tagline')}</Text>
     </Column>
   );
 }
@@ -53,5 +56,6 @@ export function BrandedLayout({ heading, children }) {
 const createStyles = ({ colors }) =>
   StyleSheet.create({
     banner: { justifyContent: 'flex-end', padding: SPACING.xl, backgroundColor: colors.header },
+    mark: { width: MARK_SIZE, height: MARK_SIZE },
     content: { paddingHorizontal: SPACING.sm, paddingTop: SPACING.sm },
   });
