@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useApiMutation } from '../hooks/useApiMutation';
+import { useClientRequestId } from '../hooks/useClientRequestId';
 import {
   createCertification,
   deleteCertification,
@@ -31,9 +32,12 @@ function useProfileListCache(listName) {
 /** Updates `certificationId`, or creates a certification when it is undefined. */
 export function useSaveCertification(certificationId, options) {
   const { storeRecord } = useProfileListCache('certifications');
+  const clientRequestId = useClientRequestId();
   return useApiMutation({
     mutationFn: (input) =>
-      certificationId ? updateCertification(certificationId, input) : createCertification(input),
+      certificationId
+        ? updateCertification(certificationId, input)
+        : createCertification({ ...input, clientRequestId }),
     updateCache: storeRecord,
     ...options,
   });
@@ -50,7 +54,12 @@ export function useDeleteCertification(options) {
 
 export function useCreateEvaluation(options) {
   const { storeRecord } = useProfileListCache('evaluations');
-  return useApiMutation({ mutationFn: createEvaluation, updateCache: storeRecord, ...options });
+  const clientRequestId = useClientRequestId();
+  return useApiMutation({
+    mutationFn: (input) => createEvaluation({ ...input, clientRequestId }),
+    updateCache: storeRecord,
+    ...options,
+  });
 }
 
 export function useDeleteEvaluation(options) {

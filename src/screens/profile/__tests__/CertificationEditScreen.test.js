@@ -1,7 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildCertification, buildProfile } from '../../../../test/support/profileRecords';
 import { renderScreen } from '../../../../test/support/renderScreen';
-import { createResponse } from '../../../../test/support/stubApi';
+import { createResponse, NO_RESPONSE } from '../../../../test/support/stubApi';
 import { Button } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { CertificationEditScreen } from '../CertificationEditScreen';
@@ -16,7 +17,7 @@ function StubDatePicker({ onConfirm }) {
   ));
 }
 
-function renderEditor(params) {
+function renderEditor(params, responses) {
   return renderScreen(CertificationEditScreen, {
     params,
     platform: { DatePicker: StubDatePicker },
@@ -24,11 +25,10 @@ function renderEditor(params) {
       'GET /users/user-1': buildProfile({ certifications: [STORED_CERTIFICATION] }),
       [CREATE_ROUTE]: buildCertification({ id: 'certification-2' }),
       [`DELETE ${RECORD_PATH}`]: createResponse(204),
+      ...responses,
     },
   });
 }
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function pickDate(fieldName, date) {
   await pressButton(fieldName);
@@ -70,6 +70,17 @@ it('saves a trainee position with its suffix', async () => {
   await pressButton('Save');
 
   expect(listRequests(CREATE_ROUTE)[0].body.name).toBe('CRWB(T)');
+});
+
+it('retries a create with the same clientRequestId', async () => {
+  const { listRequests } = await renderEditor({ code: 'FFT2' }, { [CREATE_ROUTE]: NO_RESPONSE });
+  await pickDate(/^Issue date/, '2025-04-01');
+  await pressButton('Save');
+
+  await pressButton('Retry');
+
+  const [firstId, secondId] = listRequests(CREATE_ROUTE).map(({ body }) => body.clientRequestId);
+  expect([typeof firstId, secondId]).toEqual(['string', firstId]);
 });
 
 it('accepts a typed name that the catalog lacks', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildCertification, buildProfile } from '../../../../test/support/profileRecords';
 import { buildAdminAccount, buildCompany } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
@@ -38,4 +39,26 @@ it("has no editing controls on another user's profile", async () => {
   await renderProfile({}, buildAdminAccount());
 
   expect(screen.queryAllByRole('button', { name: /Edit|Add|Upload/ })).toEqual([]);
+});
+
+describe('with five certifications', () => {
+  const certifications = [null, '2099-03-01', '2099-02-01', '2099-01-01', '2020-01-01'].map(
+    (expiresOn, index) =>
+      buildCertification({ id: `id-${index}`, name: `Course ${index}`, code: null, expiresOn }),
+  );
+  const listTitles = () => screen.getAllByText(/^Course/).map(({ props }) => props.children);
+
+  it('lists the four that expire first', async () => {
+    await renderProfile({ certifications });
+
+    expect(listTitles()).toEqual(['Course 4', 'Course 3', 'Course 2', 'Course 1']);
+  });
+
+  it('lists all of them on request', async () => {
+    await renderProfile({ certifications });
+
+    await pressButton('Show all 5');
+
+    expect(listTitles()).toHaveLength(5);
+  });
 });

@@ -69,6 +69,7 @@ function CatalogSearch({ excludedCodes, positionsOnly, onSelect }) {
               <ListRow
                 leading={<IconTile icon="add" />}
                 title={t('picker.useTypedName', { name: typedName })}
+                subtitle={t('picker.typedNameHint')}
                 onPress={() => onSelect(typedName)}
               />
             </RowGroup>
