@@ -22,7 +22,7 @@ defineScreenshots('notifications', async ({ server, users, openApp, capture, tra
   await capture(page, 'notifications');
 
   await server.context.database('notifications').delete();
-  const emptyPage = await openApp(users.firstYear);
+  const emptyPage = await openApp(users.squadBoss);
   await openTab(emptyPage, 'Notifications');
   await emptyPage.getByRole('button', { name: /^(Enable alerts|Activar alertas)$/ }).click();
   await capture(emptyPage, 'notifications-empty');

@@ -17,7 +17,7 @@ import {
 import { setPreferences } from '../store/preferenceStore';
 import { accountKeys, useAccount } from './accountQueries';
 
-export const companyKeys = {
+const companyKeys = {
   detail: (companyId) => ['companies', companyId],
   admins: (companyId) => ['companies', companyId, 'admins'],
 };

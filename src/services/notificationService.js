@@ -37,6 +37,7 @@ export function pollAlerts({ cursor, waitSeconds, signal }) {
   return apiClient.get('/notifications/live', {
     params: { cursor, waitSeconds },
     timeout: waitSeconds * 1000 + REQUEST_TIMEOUT_MS,
+    isUnconditional: true,
     signal,
   });
 }

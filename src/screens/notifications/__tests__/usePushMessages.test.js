@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { createFakePushGateway } from '../../../../dev/fakePushGateway';
 import { buildCompany } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
+import { settleUpdates } from '../../../../test/support/settleUpdates';
 import { SCREENS } from '../../../constants/screens';
 import { offerKeys } from '../../../queries/offerQueries';
 import { usePushMessages } from '../hooks/usePushMessages';
@@ -34,7 +35,6 @@ const renderSubscriber = () =>
     responses: { [`POST /notifications/${OFFER.id}/read`]: { unreadCount: 0 } },
   });
 const runAction = (action) => act(async () => action());
-const waitForTransition = () => act(() => new Promise((resolve) => setTimeout(resolve, 100)));
 
 it('sends the token with the state of the permission', async () => {
   const { listRequests } = await renderSubscriber();
@@ -58,7 +58,7 @@ it('opens Offer detail for the tap that launched the app', async () => {
   pushGateway.openAlert(pushGateway.emitOffer(OFFER));
 
   const { getCurrentRoute } = await renderSubscriber();
-  await waitForTransition();
+  await settleUpdates();
 
   expect(getCurrentRoute()).toMatchObject({
     name: SCREENS.OFFER_DETAIL,
@@ -72,7 +72,7 @@ it('keeps a cached answer when an older alert is tapped', async () => {
   queryClient.setQueryData(OFFER_KEY, { ...OFFER, status: 'accepted' });
 
   await runAction(() => pushGateway.openAlert(alert));
-  await waitForTransition();
+  await settleUpdates();
 
   expect(queryClient.getQueryData(OFFER_KEY).status).toBe('accepted');
 });
