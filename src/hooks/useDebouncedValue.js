@@ -4,9 +4,10 @@ export function useDebouncedValue(value, delayMs = 300) {
   const [debouncedValue, setDebouncedValue] = useState(value);
 
   useEffect(() => {
+    if (value === debouncedValue) return undefined;
     const timeout = setTimeout(() => setDebouncedValue(value), delayMs);
     return () => clearTimeout(timeout);
-  }, [value, delayMs]);
+  }, [value, debouncedValue, delayMs]);
 
   return debouncedValue;
 }
