@@ -1,3 +1,5 @@
+import { expect } from '@playwright/test';
+
 /** Finds visible text only: screens below the current one stay in the document. */
 export function getText(page, text, options) {
   return page.getByText(text, options).filter({ visible: true });
@@ -23,7 +25,7 @@ export async function pickDate(page, label, value) {
   await sheet.getByRole('button').last().click();
 }
 
-const TAB_NAMES = ['Feed', 'Opportunities', 'Rosters', 'Notifications', 'Me'];
+export const TAB_NAMES = ['Feed', 'Opportunities', 'Rosters', 'Notifications', 'Me'];
 
 /** Opens a tab by its English name, in any language. */
 export function openTab(page, name) {
@@ -57,6 +59,11 @@ export async function setAirplaneMode(page, isEnabled) {
     localStorage.setItem('test.offline', isOffline ? 'true' : '');
     window.dispatchEvent(new Event(isOffline ? 'offline' : 'online'));
   }, isEnabled);
+}
+
+/** Waits until the visible screen shows no skeleton. */
+export function waitUntilLoaded(page) {
+  return expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(0);
 }
 
 /** Waits until the offline cache on the phone holds `text`. */

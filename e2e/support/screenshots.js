@@ -1,4 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright';
+import { listAccessibilityViolations } from './accessibility.js';
+import { waitUntilLoaded } from './actions.js';
 import { expect, test } from './fixtures.js';
 
 const LONG_PERSON_NAME = 'María Guadalupe Villaseñor-Etxeberria';
@@ -20,17 +21,6 @@ async function applyLongSpanishText({ database }) {
   await database('companies').whereLike('name', 'Juniper%').update({ name: LONG_COMPANY_NAME });
 }
 
-/** Lists the serious and critical axe violations on the visible screen. */
-export async function listAccessibilityViolations(page) {
-  const { violations } = await new AxeBuilder({ page })
-    // These rules concern a browser's keyboard focus, which a phone does not have.
-    .disableRules(['aria-hidden-focus', 'scrollable-region-focusable'])
-    .analyze();
-  return violations
-    .filter(({ impact }) => ['serious', 'critical'].includes(impact))
-    .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
-}
-
 /**
  * Defines one test per variant: light, dark, and Spanish at 320 pt with long names. `run` receives
  * the seeded `server`, the demo `users`, `openApp(user)`, `translate(english, spanish)` and
@@ -44,11 +34,7 @@ export function defineScreenshots(title, run) {
       if (isSpanish) await applyLongSpanishText(server.context);
 
       async function capture(page, name, { isLoading = false } = {}) {
-        if (!isLoading) {
-          await expect(page.getByRole('progressbar', { name: /^(Loading|Cargando)$/ })).toHaveCount(
-            0,
-          );
-        }
+        if (!isLoading) await waitUntilLoaded(page);
         // Lets images fade in and lists finish measuring.
         await page.waitForTimeout(500);
         await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
