@@ -33,10 +33,15 @@ function buildProposal(firefighterIds = ['eli', 'nora']) {
   };
 }
 
-const screenSpy = jest.fn((props) => <NewCalloutScreen {...props} />);
+const recordNavigation = jest.fn();
+
+function RecordedScreen({ navigation, route }) {
+  recordNavigation(navigation);
+  return <NewCalloutScreen route={route} />;
+}
 
 function renderNewCallout(responses) {
-  return renderScreen(screenSpy, {
+  return renderScreen(RecordedScreen, {
     params: { companyId: 'company-1' },
     account: buildAdminAccount(),
     responses: {
@@ -154,9 +159,9 @@ describe('NewCalloutScreen', () => {
     ["Android's back button", CommonActions.goBack()],
   ])('returns from the review to the first step on %s', async (_name, action) => {
     await openReview();
-    const [{ navigation }] = screenSpy.mock.lastCall;
+    const [navigation] = recordNavigation.mock.lastCall;
 
-    act(() => navigation.dispatch(action));
+    await act(async () => navigation.dispatch(action));
 
     expect(await screen.findByLabelText('Incident name')).toHaveDisplayValue('Dry Creek Fire');
   });

@@ -70,7 +70,7 @@ describe('CrewEditScreen', () => {
   it("creates a crew with the template's positions", async () => {
     const { listRequests } = await createEngineCrew(buildCrew());
 
-    await screen.findByText('Crew saved.');
+    await screen.findByText('Crew saved');
 
     expect(listRequests(CREATE_ROUTE)[0].body.positions).toEqual([
       { code: 'ENGB', count: 1 },
@@ -92,7 +92,7 @@ describe('CrewEditScreen', () => {
 
     await pressButton('Remove Eli');
     await pressButton('Save crew');
-    await screen.findByText('Crew saved.');
+    await screen.findByText('Crew saved');
 
     expect(listRequests('PATCH /crews/crew-1')[0].body.memberIds).toEqual(['carla']);
   });

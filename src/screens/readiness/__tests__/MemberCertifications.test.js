@@ -57,7 +57,7 @@ describe('MemberCertifications', () => {
     await pressButton(/Tap to verify/);
     await pressButton('Mark as verified');
 
-    await screen.findByText('Marked as verified.');
+    await screen.findByText('Marked as verified');
     expect(listRequests(VERIFY_ROUTE)).toHaveLength(1);
   });
 

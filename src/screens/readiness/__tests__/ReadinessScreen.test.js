@@ -66,7 +66,7 @@ describe('ReadinessScreen', () => {
   });
 
   it.each([
-    [2, 'Reminder sent to 2 members.'],
+    [2, 'Reminder sent to 2 members'],
     [0, 'Everyone was already reminded today.'],
   ])('reports %i reminders', async (remindedCount, expectedMessage) => {
     await renderReadiness({ [REMINDER_ROUTE]: { remindedCount } });

@@ -6,9 +6,10 @@ import { WorkerChecklist } from '../components/WorkerChecklist';
 
 const TITLE = 'Get ready for offers';
 
-function renderChecklist(isDoneByCode) {
+function renderChecklist(isDoneByCode, props) {
   const steps = Object.entries(isDoneByCode).map(([code, isDone]) => ({ code, isDone }));
-  return renderScreen(WorkerChecklist, { responses: { 'GET /me/checklist': { steps } } });
+  const Checklist = () => <WorkerChecklist {...props} />;
+  return renderScreen(Checklist, { responses: { 'GET /me/checklist': { steps } } });
 }
 
 describe('WorkerChecklist', () => {
@@ -21,6 +22,12 @@ describe('WorkerChecklist', () => {
       name: SCREENS.CERTIFICATION_EDIT,
       params: { code: 'RED-CARD' },
     });
+  });
+
+  it('skips to the next step while a join request is pending', async () => {
+    await renderChecklist({ roster: false, redCard: false }, { hasJoinRequest: true });
+
+    expect(await screen.findByText('Add your red card')).toBeOnTheScreen();
   });
 
   it('expands to all steps', async () => {

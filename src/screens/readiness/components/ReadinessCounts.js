@@ -4,16 +4,15 @@ import { StyleSheet } from 'react-native';
 import { Card, Column, getVisibleData, Icon, Row, Text } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { SPACING } from '../../../constants/tokens';
-import { useStyles } from '../../../hooks/useStyles';
 import { useReadiness } from '../../../queries/readinessQueries';
 
+const MAX_LABEL_FONT_SCALE = 1.3;
 const COLOR_BY_COUNT = { available: 'success', assigned: 'accent', expiring: 'warning' };
 
 /** The three counts that head the roster. Together they are the button that opens Readiness. */
 export function ReadinessCounts({ companyId }) {
   const { t } = useTranslation('readiness');
   const navigation = useNavigation();
-  const styles = useStyles(createStyles);
   const counts = getVisibleData(useReadiness(companyId))?.counts;
 
   return (
@@ -23,12 +22,17 @@ export function ReadinessCounts({ companyId }) {
       onPress={() => navigation.navigate(SCREENS.READINESS, { companyId })}
     >
       <Row gap="none" style={styles.row}>
-        {Object.entries(COLOR_BY_COUNT).map(([name, color], index) => (
-          <Column key={name} gap="none" style={[styles.count, index > 0 && styles.divided]}>
+        {Object.entries(COLOR_BY_COUNT).map(([name, color]) => (
+          <Column key={name} gap="none" style={styles.count}>
             <Text variant="heading" color={counts ? color : 'muted'} numberOfLines={1}>
               {counts?.[name] ?? '–'}
             </Text>
-            <Text variant="secondary" numberOfLines={1} adjustsFontSizeToFit>
+            <Text
+              variant="secondary"
+              numberOfLines={1}
+              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+              adjustsFontSizeToFit
+            >
               {t(`counts.${name}`)}
             </Text>
           </Column>
@@ -39,10 +43,8 @@ export function ReadinessCounts({ companyId }) {
   );
 }
 
-const createStyles = ({ colors }) =>
-  StyleSheet.create({
-    row: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
-    // Each column starts at the width of its label, so that the longest label is not truncated.
-    count: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md },
-    divided: { borderLeftWidth: 1, borderColor: colors.border },
-  });
+const styles = StyleSheet.create({
+  row: { paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
+  // Each column starts at the width of its label, so that the longest label is not truncated.
+  count: { flexGrow: 1, flexShrink: 1, paddingLeft: SPACING.md },
+});

@@ -6,11 +6,15 @@ import { useWorkerChecklist } from '../../../queries/readinessQueries';
 import { Checklist } from './Checklist';
 
 /** What a worker still needs in order to get offers. It belongs above the availability calendar. */
-export function WorkerChecklist() {
+export function WorkerChecklist({ hasJoinRequest }) {
   const { t } = useTranslation('readiness');
   const { navigate } = useNavigation();
   const account = useAccount();
   const { data } = useWorkerChecklist();
+
+  // The roster step comes last while a company has yet to answer the worker's request.
+  const getRank = ({ code }) => Number(Boolean(hasJoinRequest) && code === 'roster');
+  const steps = [...(data?.steps ?? [])].sort((first, second) => getRank(first) - getRank(second));
 
   const actions = {
     position: { icon: 'ribbon-outline', onPress: () => navigate(SCREENS.CERTIFICATION_EDIT, {}) },
@@ -29,7 +33,7 @@ export function WorkerChecklist() {
     <Checklist
       ownerId={account.id}
       title={t('checklist.workerTitle')}
-      steps={data?.steps}
+      steps={steps}
       actions={actions}
     />
   );

@@ -51,7 +51,7 @@ export function MembersSegment(segmentProps) {
       {search.isOpen ? null : overview}
       <RosterFilters
         filters={filters}
-        joinRequestCount={query.data?.joinRequestCount}
+        joinRequestCount={search.isOpen ? 0 : query.data?.joinRequestCount}
         onChange={setFilters}
       />
     </>

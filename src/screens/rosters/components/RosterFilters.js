@@ -4,6 +4,7 @@ import { Chip, ChipRow, DateRangeSheet, OptionSheet } from '../../../components'
 import { useFormat } from '../../../hooks/useFormat';
 import { getToday } from '../../../utils/dates';
 import { CertificationPickerSheet } from '../../profile/components/CertificationPickerSheet';
+import { JoinRequestChip } from './JoinRequestChip';
 
 export const DEFAULT_FILTERS = { status: 'current' };
 
@@ -50,11 +51,8 @@ export function RosterFilters({ filters, joinRequestCount, onChange }) {
           <Chip icon="close" label={t('actions.clear')} onPress={() => onChange(DEFAULT_FILTERS)} />
         ) : null}
         {joinRequestCount > 0 && !chips[0].isSelected ? (
-          <Chip
-            role="button"
-            isSelected
-            icon="hand-left-outline"
-            label={t('company.joinRequests', { count: joinRequestCount })}
+          <JoinRequestChip
+            count={joinRequestCount}
             onPress={() => applyFilter({ status: 'requested' })}
           />
         ) : null}

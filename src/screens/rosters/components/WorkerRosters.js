@@ -36,7 +36,11 @@ export function WorkerRosters() {
     onPress: () => navigation.navigate(SCREENS.JOIN_ROSTER, {}),
   };
   const browseJobs = { label: t('worker.browseJobs'), onPress: () => openTab(TABS.OPPORTUNITIES) };
-  const hasMemberships = query.data?.items.length > 0;
+  const memberships = sortByStatus(query.data?.items);
+  const hasMemberships = memberships.length > 0;
+  const checklist = (
+    <WorkerChecklist hasJoinRequest={memberships.some(({ status }) => status === 'requested')} />
+  );
 
   return (
     <Screen
@@ -48,16 +52,18 @@ export function WorkerRosters() {
       <QueryList
         query={query}
         layout="cards"
-        items={sortByStatus(query.data?.items)}
+        items={memberships}
         renderItem={renderMembership}
         header={
           <>
             <PendingOfferBanner />
             <AssignmentBanner />
+            {query.data && !hasMemberships ? checklist : null}
           </>
         }
         empty={
           <EmptyState
+            isCompact
             icon="people"
             title={t('worker.emptyTitle')}
             message={t('worker.emptyMessage')}
@@ -67,7 +73,7 @@ export function WorkerRosters() {
         footer={
           query.data ? (
             <>
-              <WorkerChecklist />
+              {hasMemberships ? checklist : null}
               <AvailabilitySection />
               <HeldGearRow />
             </>
