@@ -10,10 +10,6 @@ export async function up(knex) {
       immutable parallel safe
       return replace(lower(unaccent('unaccent', value)), '-', '');
 
-    create function fold_text(value text) returns text
-      immutable parallel safe
-      return normalize_search_text(value);
-
     create table users (
       id uuid primary key default gen_random_uuid(),
       email citext not null unique,
@@ -65,6 +61,6 @@ export async function up(knex) {
 export async function down(knex) {
   await knex.raw(`
     drop table rate_limits, password_resets, sessions, users cascade;
-    drop function fold_text, normalize_search_text;
+    drop function normalize_search_text;
   `);
 }

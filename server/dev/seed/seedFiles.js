@@ -21,6 +21,11 @@ export const renderPhoto = memoize(async (svg) => {
   };
 });
 
+/** Renders every scene in parallel, so that storeSeedPhoto finds each one memoized. */
+export function renderScenes() {
+  return Promise.all(SCENE_NAMES.map((name) => renderPhoto(drawScene(name))));
+}
+
 export async function storeSeedImage(context, { userId, name, svg }) {
   const upload = { userId, purpose: 'photo', originalName: name };
   const file = await storeFile(context, upload, await renderPhoto(svg));
@@ -33,7 +38,7 @@ export function storeSeedPhoto(context, { userId, variant }) {
   return storeSeedImage(context, { userId, name, svg: drawScene(name) });
 }
 
-function renderDocument(title) {
+const renderDocument = memoize((title) => {
   const document = new PDFDocument({ size: 'LETTER', margin: 72, info: { Title: title } });
   document.rect(0, 0, document.page.width, 18).fill('#c2410c');
   document.font('Helvetica-Bold').fontSize(24).fillColor('#1a1a1a').text(title).moveDown(0.5);
@@ -44,7 +49,7 @@ function renderDocument(title) {
     .text('A sample document for the Handline demo. It certifies nothing.');
   document.end();
   return readToBuffer(document);
-}
+});
 
 /** Returns the fileKey of a one-page PDF. */
 export async function storeSeedDocument(context, { userId, title }) {

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { createPdf, uploadTestFile } from '../files/fixtures.js';
 import { setUpServer } from '../support/setUpServer.js';
 
-const { createUser, createCompany, createMember } = setUpServer();
+const { createUser, createCompany, createMember, createMembership } = setUpServer();
 
 async function addEvaluation(user, overrides) {
   return user.api.post('/me/evaluations', {
@@ -42,6 +42,21 @@ describe('POST /me/evaluations', () => {
 });
 
 describe('GET /users/:id/evaluations', () => {
+  it.each([
+    ['active', 200],
+    ['invited', 403],
+    ['requested', 403],
+    ['declined', 403],
+    ['removed', 403],
+  ])('answers an admin with a membership that is %s with %i', async (status, expectedStatus) => {
+    const [company, worker] = [await createCompany(), await createUser()];
+    await createMembership(company, worker, { status });
+
+    const response = await company.owner.api.get(`/users/${worker.id}/evaluations`);
+
+    expect(response.status).toBe(expectedStatus);
+  });
+
   it('pages from the newest date to the oldest', async () => {
     const user = await createUser();
     await addEvaluation(user, { evaluatedOn: '2025-08-01' });

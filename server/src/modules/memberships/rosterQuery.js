@@ -5,7 +5,8 @@ import { selectUserSummary } from '../users/summary.js';
 export const EMAIL_SQL = `(case when memberships.status = 'active' then users.email
   else memberships.invited_email end)::text`;
 
-const NAME_SQL = `coalesce(nullif(users.display_name, ''), memberships.invited_name, ${EMAIL_SQL}, '')`;
+const FALLBACK_NAME_SQL = `coalesce(memberships.invited_name, ${EMAIL_SQL}, '')`;
+const NAME_SQL = `coalesce(nullif(users.display_name, ''), ${FALLBACK_NAME_SQL})`;
 
 // The limit forces one primary key lookup per member. With a plain join, PostgreSQL scans every
 // user for a large roster.
@@ -39,9 +40,11 @@ export function queryRosterMembers(database, companyId) {
     );
 }
 
-/** The member's name without case or accents, for sorting and searching. */
+/** The member's name without case, accents or hyphens, for sorting and searching. */
 export function buildFoldedName(database) {
-  return database.raw(`normalize_search_text(${NAME_SQL})`);
+  return database.raw(
+    `coalesce(nullif(users.search_name, ''), normalize_search_text(${FALLBACK_NAME_SQL}))`,
+  );
 }
 
 export function getRosterRow({ database }, { id, companyId }) {

@@ -13,6 +13,7 @@ const buildTimestampSql = (column) =>
 function buildItemSql(hasOrigin) {
   return `json_build_object(
     'id', opportunities.id, 'companyId', company_id, 'kind', kind, 'title', title,
+    'description', opportunities.description,
     'region', opportunities.region,
     'location', json_build_object('lat', lat, 'lng', lng, 'label', location_label),
     'timeZone', time_zone,

@@ -68,6 +68,7 @@ export const companyListQuerySchema = z.object({
 export const boardItemSchema = z
   .strictObject({
     ...opportunitySummarySchema.shape,
+    description: z.string(),
     company: companySummarySchema,
     openingCount: z.int(),
     distanceKm: z.number().nullable(),

@@ -25,7 +25,7 @@ function selectMatches(database, search) {
   if (search.includes('@')) return query.where({ email: search });
 
   for (const word of search.split(/\s+/, MAX_SEARCH_WORD_COUNT)) {
-    query.whereRaw('search_name like fold_text(?)', [buildContainsPattern(word)]);
+    query.whereRaw('search_name like normalize_search_text(?)', [buildContainsPattern(word)]);
   }
   return query;
 }
