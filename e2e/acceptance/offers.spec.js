@@ -9,7 +9,7 @@ import {
 } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
-const CONFIRMED = 'You’re confirmed';
+const CONFIRMED = "You're confirmed";
 
 async function createUrgentJob(server, memberNames, overrides) {
   const company = await server.createCompany();
@@ -147,6 +147,48 @@ test('an offer opens from the banner and is accepted while no read is answered',
 
   await expect(getText(page, CONFIRMED)).toBeVisible();
   await restoreApi(page);
+});
+
+test('an admin who is offered work elsewhere sees the offer on opening the app', async ({
+  server,
+  openApp,
+}) => {
+  const { company, opportunity } = await createUrgentJob(server, []);
+  const { owner } = await server.createCompany({ name: 'Cascade Wildland' });
+  await server.createMembership(company, owner);
+  await sendOffers({ company, opportunity, members: [owner] });
+
+  const page = await openApp(owner);
+
+  await expect(getButton(page, 'New callout')).toBeVisible();
+  await expect(page.getByRole('button', { name: /You have an offer/ })).toBeVisible();
+});
+
+test('Urgent fill counts every page of 1,000 members and 500 offers', async ({
+  server,
+  openApp,
+}) => {
+  const job = await createUrgentJob(server, [], { positionsNeeded: 200 });
+  await server.context.database.raw(
+    `with members as (
+       insert into users (email, password_hash, display_name, created_at)
+       select n || '@example.com', '', 'Member ' || n, now()
+       from generate_series(1, 1000) n returning id)
+     insert into memberships (company_id, user_id, status, invited_at)
+     select ?, id, 'active', now() from members`,
+    [job.company.id],
+  );
+  const page = await openUrgentFill(openApp, job);
+  await expect(getText(page, 'Eligible (1000)')).toBeVisible();
+
+  await pressButton(page, 'Select all');
+  await pressButton(page, 'Send 500 offers');
+  await expect(getText(page, 'Waiting 500')).toBeVisible();
+  await job.company.owner.api.patch(`/opportunities/${job.opportunity.id}`, { title: 'Elk Fire' });
+
+  // The new title shows that a poll has replaced the response of the send.
+  await expect(page.getByRole('heading', { name: 'Elk Fire' })).toBeVisible();
+  await expect(getText(page, 'Waiting 500')).toBeVisible();
 });
 
 test('an admin sends more offers and records an answer given by phone', async ({

@@ -1,6 +1,7 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
 import { addMinutes, differenceInMinutes } from 'date-fns';
 import { buildAssignment } from '../../../../test/support/assignmentRecords';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { useConnectionStore } from '../../../store/connectionStore';
 import { AssignmentScreen } from '../AssignmentScreen';
@@ -9,8 +10,6 @@ const ON_MY_WAY_ROUTE = 'POST /assignments/offer-1/on-my-way';
 const ARRIVE_ROUTE = 'POST /assignments/offer-1/arrive';
 // The location card's distance is not under test, and would arrive after a test has ended.
 const PENDING_LOCATION = { getPermission: () => new Promise(() => {}) };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderAssignment(overrides, platform) {
   const assignment = buildAssignment(overrides);

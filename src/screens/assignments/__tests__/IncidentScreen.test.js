@@ -1,12 +1,11 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildCrewMember, buildIncident } from '../../../../test/support/assignmentRecords';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { IncidentScreen } from '../IncidentScreen';
 
 const PATH = '/opportunities/opportunity-1/incident';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 function renderIncident(crew, responses) {
   const incident = buildIncident({ crew });

@@ -1,12 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildManifest } from '../../../../test/support/assignmentRecords';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { ManifestScreen } from '../ManifestScreen';
 
 const PATH = '/opportunities/opportunity-1/manifest';
 
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 const fillField = async (label, text) => userEvent.paste(await screen.findByLabelText(label), text);
 
 async function openGuestForm() {

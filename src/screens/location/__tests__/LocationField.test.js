@@ -1,10 +1,9 @@
 import { fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { fakeLocation } from '../../../../dev/fakeLocation';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { LocationCard } from '../components/LocationCard';
 import { LocationField } from '../components/LocationField';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 async function openPicker(location) {
   const onChange = jest.fn();

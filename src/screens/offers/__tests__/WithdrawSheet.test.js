@@ -1,5 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import { buildOffer } from '../../../../test/support/offerRecords';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { WithdrawSheet } from '../components/WithdrawSheet';
 
@@ -10,12 +11,10 @@ function renderSheet() {
   return renderScreen(Sheet, { responses: { [WITHDRAW]: buildOffer({ status: 'cancelled' }) } });
 }
 
-const pressWithdraw = () => userEvent.press(screen.getByRole('button', { name: 'Withdraw' }));
-
 it('asks for a reason', async () => {
   await renderSheet();
 
-  await pressWithdraw();
+  await pressButton('Withdraw');
 
   expect(await screen.findByText('Fill this in.')).toBeOnTheScreen();
 });
@@ -24,7 +23,7 @@ it('asks before it discards a typed reason', async () => {
   await renderSheet();
   await userEvent.paste(screen.getByLabelText('Reason'), 'Truck broke down');
 
-  await userEvent.press(screen.getByRole('button', { name: 'Close' }));
+  await pressButton('Close');
 
   expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
@@ -33,7 +32,7 @@ it('sends the reason', async () => {
   const { listRequests } = await renderSheet();
   await userEvent.paste(screen.getByLabelText('Reason'), 'Truck broke down');
 
-  await pressWithdraw();
+  await pressButton('Withdraw');
 
   await screen.findByText('You withdrew');
   expect(listRequests(WITHDRAW)).toMatchObject([{ body: { reason: 'Truck broke down' } }]);

@@ -1,12 +1,11 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAccount, buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { OpportunityDetailScreen } from '../OpportunityDetailScreen';
 import { BEND, buildApplication, buildOpportunityDetail } from './records';
 
 const APPLY_ROUTE = 'POST /opportunities/opportunity-1/applications';
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderDetail(overrides, account = buildAccount({ phone: '541-555-0142' })) {
   const result = await renderScreen(OpportunityDetailScreen, {

@@ -1,4 +1,5 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse } from '../../../../test/support/stubApi';
@@ -9,8 +10,6 @@ import { buildOpportunityDetail } from './records';
 
 const UPDATE_ROUTE = 'PATCH /opportunities/opportunity-1';
 const ZONES = { timeZone: 'America/Los_Angeles', reportTimeZone: 'America/Denver' };
-
-const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function renderEditor(params, responses) {
   const result = await renderScreen(OpportunityEditScreen, {
