@@ -146,10 +146,11 @@ test("a block hides the user's posts until the unblock", async ({ server, openAp
   await expect(getText(page, POST_TEXT)).toBeVisible();
 });
 
-test('a feed of 1,000 posts mounts a bounded number of rows', async ({ server, openApp }) => {
+/** Opens a feed of `postCount` posts and scrolls to the last one. */
+async function openFeedAtEnd(server, openApp, postCount) {
   const author = await server.createUser();
   await server.context.database('posts').insert(
-    Array.from({ length: 1000 }, (_, index) => ({
+    Array.from({ length: postCount }, (_, index) => ({
       authorId: author.id,
       text: `Post number ${index}.`,
       createdAt: new Date(Date.now() - index * 60_000),
@@ -157,11 +158,30 @@ test('a feed of 1,000 posts mounts a bounded number of rows', async ({ server, o
   );
   const page = await openFeed(openApp, author);
   await page.getByRole('article').first().hover();
-
   await expect(async () => {
     await page.mouse.wheel(0, 20_000);
-    await expect(getText(page, 'Post number 999.')).toBeVisible({ timeout: 250 });
+    await expect(getText(page, `Post number ${postCount - 1}.`)).toBeVisible({ timeout: 250 });
   }).toPass({ intervals: [0] });
+  return page;
+}
+
+test('a feed of 1,000 posts mounts a bounded number of rows', async ({ server, openApp }) => {
+  const page = await openFeedAtEnd(server, openApp, 1000);
 
   expect(await page.getByRole('article').count()).toBeLessThan(40);
+});
+
+test('scrolling back to the top refreshes a long feed with one request', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openFeedAtEnd(server, openApp, 150);
+  await createPostByOtherUser(server);
+  const feedRequests = [];
+  page.on('request', (request) => request.url().includes('/posts') && feedRequests.push(request));
+
+  await page.mouse.wheel(0, -100_000);
+
+  await expect(getText(page, POST_TEXT)).toBeVisible();
+  expect(feedRequests).toHaveLength(1);
 });

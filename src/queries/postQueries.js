@@ -35,8 +35,20 @@ function applyLike(post, isLiked) {
   return { ...post, isLiked, likeCount: post.likeCount + (isLiked ? 1 : -1) };
 }
 
-export function useFeed() {
-  return useApiList({ queryKey: postKeys.feed, fetchPage: listPosts });
+/** While `isRefreshPaused`, the feed loads further pages but does not refetch the loaded ones. */
+export function useFeed({ isRefreshPaused }) {
+  return useApiList({ queryKey: postKeys.feed, fetchPage: listPosts, enabled: !isRefreshPaused });
+}
+
+/** Drops every page but the first and marks it stale, so that the refetch is one request. */
+export function truncateFeed(queryClient) {
+  const { data, dataUpdatedAt } = queryClient.getQueryState(postKeys.feed);
+  queryClient.setQueryData(
+    postKeys.feed,
+    { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) },
+    { updatedAt: dataUpdatedAt },
+  );
+  queryClient.invalidateQueries({ queryKey: postKeys.feed });
 }
 
 export function useCreatePost(options) {
@@ -63,7 +75,11 @@ export function useSetPostLike(postId) {
     // Quick taps on one post reach the server in order.
     scope: { id: postId },
     mutationFn: (isLiked) => setPostLike(postId, isLiked),
-    onMutate: showLike,
+    onMutate: async (isLiked) => {
+      // A response that was requested before the like would overwrite it.
+      await queryClient.cancelQueries({ queryKey: postKeys.feed });
+      showLike(isLiked);
+    },
     onSuccess: (post) => {
       const isLastTap = queryClient.isMutating({ mutationKey }) === 1;
       if (isLastTap) updatePost(queryClient, postId, () => post);

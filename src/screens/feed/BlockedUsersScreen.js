@@ -12,7 +12,7 @@ export function BlockedUsersScreen() {
     <Screen title={t('block.listTitle')} query={query}>
       <QueryList
         query={query}
-        renderItem={(user) => <BlockedUserRow user={user} />}
+        renderItem={(user) => <BlockedUserRow key={user.id} user={user} />}
         footer={hasUsers ? <IconText icon="eye-off-outline">{t('block.listNote')}</IconText> : null}
         empty={
           <EmptyState icon="ban" title={t('block.emptyTitle')} message={t('block.emptyMessage')} />

@@ -3,15 +3,17 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryList, Screen } from '../../components';
 import { SCREENS } from '../../constants/screens';
-import { useBlockUser, useDeletePost, useFeed } from '../../queries/postQueries';
+import { useBlockUser, useDeletePost } from '../../queries/postQueries';
+import { PendingOfferBanner } from '../offers/components/PendingOfferBanner';
 import { PostCard } from './components/PostCard';
 import { PostMenu } from './components/PostMenu';
 import { ReportSheet } from './components/ReportSheet';
+import { useScrollingFeed } from './hooks/useScrollingFeed';
 
 export function FeedScreen() {
   const { t } = useTranslation('feed');
   const navigation = useNavigation();
-  const query = useFeed();
+  const { query, onScroll } = useScrollingFeed();
   const deletePost = useDeletePost({ successMessage: t('delete.done') });
   const blockUser = useBlockUser({ successMessage: t('block.done') });
   const [menuPost, setMenuPost] = useState(null);
@@ -35,6 +37,8 @@ export function FeedScreen() {
         ref={listRef}
         query={query}
         layout="cards"
+        header={<PendingOfferBanner />}
+        onScroll={onScroll}
         renderItem={(post) => <PostCard post={post} onOpenMenu={setMenuPost} />}
         empty={
           <EmptyState

@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { buildCompany } from '../../../../test/support/records';
 import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
+import { settleUpdates } from '../../../../test/support/settleUpdates';
 import { createPage } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
 import { useConnectionStore } from '../../../store/connectionStore';
@@ -27,6 +28,26 @@ it("shows a like before the response, and then the server's count", async () => 
   expect(await findLikeButton(13)).toBeChecked();
   await act(async () => answerLike(buildPost({ isLiked: true, likeCount: 20 })));
   expect(await findLikeButton(20)).toBeChecked();
+});
+
+it('keeps a like when an earlier refetch responds after it', async () => {
+  let resolveRefetch;
+  const responses = [
+    createPage([buildPost()]),
+    new Promise((resolve) => (resolveRefetch = resolve)),
+  ];
+  const { queryClient } = await renderFeed(buildPost(), {
+    'GET /posts': () => responses.shift(),
+    'PUT /posts/post-1/like': buildPost({ isLiked: true, likeCount: 13 }),
+  });
+  await findLikeButton(12);
+  await act(async () => void queryClient.invalidateQueries());
+  await pressElement(await findLikeButton(12));
+
+  await act(async () => resolveRefetch(createPage([buildPost()])));
+  await settleUpdates();
+
+  expect(await findLikeButton(13)).toBeChecked();
 });
 
 it('rolls a like back when offline', async () => {

@@ -21,7 +21,8 @@ export function PostText({ post: { id, text } }) {
   return (
     <Column gap="none" align="flex-start" style={styles.container}>
       <Text
-        selectable
+        // Android draws no ellipsis on selectable text.
+        selectable={!isCollapsed}
         numberOfLines={isCollapsed ? COLLAPSED_LINE_COUNT : undefined}
         style={styles.text}
       >
