@@ -41,7 +41,11 @@ function AccountSection() {
           title={t('changePassword.title')}
           screen={SCREENS.CHANGE_PASSWORD}
         />
-        <MenuRow icon="ban-outline" title={t('me.blockedUsers')} screen={SCREENS.BLOCKED_USERS} />
+        <MenuRow
+          icon="ban-outline"
+          title={t('feed:block.listTitle')}
+          screen={SCREENS.BLOCKED_USERS}
+        />
         <MenuRow
           icon="log-out-outline"
           title={t('me.signOut')}

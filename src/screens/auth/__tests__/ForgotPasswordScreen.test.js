@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, createResponse } from '../../../../test/support/stubApi';
 import { ForgotPasswordScreen } from '../ForgotPasswordScreen';
@@ -9,7 +10,7 @@ async function requestCode(responses) {
     params: { email: 'marisol@example.com' },
     responses,
   });
-  await userEvent.press(screen.getByRole('button', { name: 'Send code' }));
+  await pressButton('Send code');
 }
 
 it('says when the server cannot send mail', async () => {
@@ -26,9 +27,9 @@ it('shows a refused code inline', async () => {
     }),
   });
 
-  await userEvent.paste(await screen.findByLabelText('Code'), '12345678');
-  await userEvent.paste(screen.getByLabelText('New password'), 'a long password');
-  await userEvent.press(screen.getByRole('button', { name: 'Save and sign in' }));
+  fireEvent.changeText(await screen.findByLabelText('Code'), '12345678');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'a long password');
+  await pressButton('Save and sign in');
 
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
 });

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, NO_RESPONSE } from '../../../../test/support/stubApi';
@@ -10,9 +11,9 @@ async function submitCredentials(response, email = 'marisol@example.com') {
     account: null,
     responses: { 'POST /auth/login': response },
   });
-  await userEvent.paste(screen.getByLabelText('Email'), email);
-  await userEvent.paste(screen.getByLabelText('Password'), 'a long password');
-  await userEvent.press(screen.getByRole('button', { name: 'Sign in' }));
+  fireEvent.changeText(screen.getByLabelText('Email'), email);
+  fireEvent.changeText(screen.getByLabelText('Password'), 'a long password');
+  await pressButton('Sign in');
   return rendered;
 }
 

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse } from '../../../../test/support/stubApi';
 import { SignUpScreen } from '../SignUpScreen';
@@ -10,9 +11,9 @@ async function submitSignUp(password) {
     account: null,
     responses: { 'POST /auth/signup': EMAIL_TAKEN },
   });
-  await userEvent.paste(screen.getByLabelText('Email'), 'marisol@example.com');
-  await userEvent.paste(screen.getByLabelText('Password'), password);
-  await userEvent.press(screen.getByRole('button', { name: 'Create account' }));
+  fireEvent.changeText(screen.getByLabelText('Email'), 'marisol@example.com');
+  fireEvent.changeText(screen.getByLabelText('Password'), password);
+  await pressButton('Create account');
   return rendered;
 }
 

@@ -1,5 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
-import { pressButton } from '../../../../test/support/pressElement';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { buildCertification, buildProfile } from '../../../../test/support/profileRecords';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createResponse, NO_RESPONSE } from '../../../../test/support/stubApi';
@@ -65,7 +65,7 @@ it('refuses an expiry before the issue date', async () => {
 it('saves a trainee position with its suffix', async () => {
   const { listRequests } = await renderEditor({ code: 'CRWB' });
   await pickDate(/^Issue date/, '2025-04-01');
-  await userEvent.press(screen.getByRole('switch', { name: /trainee/ }));
+  await pressElement(screen.getByRole('switch', { name: /trainee/ }));
 
   await pressButton('Save');
 
@@ -87,7 +87,7 @@ it('accepts a typed name that the catalog lacks', async () => {
   await renderEditor({});
   await pressButton(/^Certification:/);
 
-  await userEvent.paste(screen.getByLabelText('Search by name or code'), 'Swiftwater rescue');
+  fireEvent.changeText(screen.getByLabelText('Search by name or code'), 'Swiftwater rescue');
   await pressButton('Use “Swiftwater rescue”');
 
   expect(screen.getByLabelText('Certification: Swiftwater rescue')).toBeOnTheScreen();

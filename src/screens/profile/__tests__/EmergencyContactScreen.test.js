@@ -1,11 +1,10 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { EmergencyContactScreen } from '../EmergencyContactScreen';
 
 const CONTACT = { name: 'Elena Reyes', phone: '541-555-0102', relationship: '' };
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function renderEditor(emergencyContact) {
   return renderScreen(EmergencyContactScreen, {
@@ -17,8 +16,8 @@ function renderEditor(emergencyContact) {
 it('saves a contact without a relationship', async () => {
   const { listRequests } = await renderEditor(null);
 
-  await userEvent.paste(screen.getByLabelText('Name'), CONTACT.name);
-  await userEvent.paste(screen.getByLabelText('Phone number'), CONTACT.phone);
+  fireEvent.changeText(screen.getByLabelText('Name'), CONTACT.name);
+  fireEvent.changeText(screen.getByLabelText('Phone number'), CONTACT.phone);
   await pressButton('Save');
 
   expect(listRequests('PATCH /me')[0].body).toEqual({ emergencyContact: CONTACT });

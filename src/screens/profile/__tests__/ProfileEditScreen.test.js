@@ -1,9 +1,8 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { buildAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { ProfileEditScreen } from '../ProfileEditScreen';
-
-const pressButton = (name) => userEvent.press(screen.getByRole('button', { name }));
 
 function renderEditor(options) {
   return renderScreen(ProfileEditScreen, {
@@ -15,7 +14,7 @@ function renderEditor(options) {
 it('saves a cleared phone number as null', async () => {
   const { listRequests } = await renderEditor({ account: buildAccount({ phone: '541-555-0101' }) });
 
-  await userEvent.clear(screen.getByLabelText('Phone number'));
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '');
   await pressButton('Save');
 
   expect(listRequests('PATCH /me')[0].body.phone).toBeNull();
@@ -24,7 +23,7 @@ it('saves a cleared phone number as null', async () => {
 it('refuses an incomplete phone number', async () => {
   await renderEditor();
 
-  await userEvent.paste(screen.getByLabelText('Phone number'), '555');
+  fireEvent.changeText(screen.getByLabelText('Phone number'), '555');
   await pressButton('Save');
 
   expect(screen.getByText(/Enter a phone number/)).toBeOnTheScreen();
@@ -44,7 +43,7 @@ it('adds the worker role with addsWorkerRole', async () => {
 it('asks before discarding an edit', async () => {
   await renderEditor();
 
-  await userEvent.paste(screen.getByLabelText('About you'), 'Sawyer');
+  fireEvent.changeText(screen.getByLabelText('About you'), 'Sawyer');
   await pressButton('Back');
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();

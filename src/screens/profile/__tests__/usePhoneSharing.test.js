@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { buildAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { Button } from '../../../components';
@@ -24,12 +25,12 @@ async function renderSharingForm() {
   return { ...rendered, write };
 }
 
-const pressAccept = () => userEvent.press(screen.getByRole('button', { name: 'Accept' }));
+const pressAccept = () => pressButton('Accept');
 
 it('saves a typed number and then writes', async () => {
   const { write, listRequests } = await renderSharingForm();
 
-  await userEvent.paste(screen.getByLabelText('Phone number'), PHONE);
+  fireEvent.changeText(screen.getByLabelText('Phone number'), PHONE);
   await pressAccept();
 
   expect(listRequests('PATCH /me')[0].body).toEqual({ phone: PHONE });
@@ -47,7 +48,7 @@ it('does not write while sharing is on and there is no number', async () => {
 it('needs no number when sharing is off', async () => {
   const { write } = await renderSharingForm();
 
-  await userEvent.press(screen.getByRole('switch'));
+  await pressElement(screen.getByRole('switch'));
   await pressAccept();
 
   expect(write).toHaveBeenCalledWith({ sharePhone: false });

@@ -1,4 +1,5 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton } from '../../../../test/support/pressElement';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { createErrorResponse, createResponse } from '../../../../test/support/stubApi';
 import { SCREENS } from '../../../constants/screens';
@@ -8,9 +9,9 @@ async function submitPasswords(response) {
   const rendered = await renderScreen(ChangePasswordScreen, {
     responses: { 'PUT /me/password': response },
   });
-  await userEvent.paste(screen.getByLabelText('Current password'), 'the old password');
-  await userEvent.paste(screen.getByLabelText('New password'), 'the new password');
-  await userEvent.press(screen.getByRole('button', { name: 'Save' }));
+  fireEvent.changeText(screen.getByLabelText('Current password'), 'the old password');
+  fireEvent.changeText(screen.getByLabelText('New password'), 'the new password');
+  await pressButton('Save');
   return rendered;
 }
 

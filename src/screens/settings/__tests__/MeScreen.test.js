@@ -1,12 +1,13 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
+import { pressButton, pressElement } from '../../../../test/support/pressElement';
 import { buildAdminAccount } from '../../../../test/support/records';
 import { renderScreen } from '../../../../test/support/renderScreen';
 import { usePreferenceStore } from '../../../store/preferenceStore';
 import { MeScreen } from '../MeScreen';
 
 async function chooseOption(rowName, optionName) {
-  await userEvent.press(screen.getByRole('button', { name: rowName }));
-  await userEvent.press(screen.getByRole('radio', { name: optionName }));
+  await pressButton(rowName);
+  await pressElement(screen.getByRole('radio', { name: optionName }));
 }
 
 it('switches from the worker context to a company', async () => {

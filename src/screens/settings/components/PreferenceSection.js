@@ -49,7 +49,7 @@ export function PreferenceSection() {
       <RowGroup>
         <MenuRow
           icon="notifications-outline"
-          title={t('me.notifications')}
+          title={t('notifications:settings.title')}
           screen={SCREENS.NOTIFICATION_SETTINGS}
         />
         <PreferenceRow
