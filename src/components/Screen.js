@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,6 +8,7 @@ import { SPACING } from '../constants/tokens';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { selectIsOffline, useConnectionStore } from '../store/connectionStore';
+import { setToastRaised } from '../store/toastStore';
 import { OfflineBanner } from './OfflineBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
 
@@ -36,6 +38,11 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useConnectionStore(selectIsOffline);
+  const hasTabFooter = Boolean(isTab && footer);
+
+  useEffect(() => {
+    if (isFocused) setToastRaised(hasTabFooter);
+  }, [hasTabFooter, isFocused]);
 
   const Header = isTab ? TabHeader : StackHeader;
   const bottomInset = isTab ? 0 : insets.bottom;

@@ -12,14 +12,16 @@ import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = 4_000;
 const ACTION_DISPLAY_DURATION_MS = 8_000;
-// Clears a Screen's footer on top of the tab bar.
-const BOTTOM_OFFSET = 148;
+// Clears the tab bar or a Screen's footer; the raised offset clears both.
+const BOTTOM_OFFSET = 88;
+const RAISED_BOTTOM_OFFSET = 148;
 
 /** Rendered by OverlayHost; show it with `showToast`. */
 export function Toast() {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const offset = useToastStore((state) => (state.isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET));
 
   useEffect(() => {
     if (!toast) return undefined;
@@ -43,7 +45,7 @@ export function Toast() {
       offset={{ opened: bottom }}
       style={[
         styles.position,
-        { bottom: bottom + BOTTOM_OFFSET, pointerEvents: toast.action ? 'auto' : 'none' },
+        { bottom: bottom + offset, pointerEvents: toast.action ? 'auto' : 'none' },
       ]}
     >
       <Row role="alert" gap="md" style={styles.toast}>

@@ -5,16 +5,29 @@ const STALE_TIME_MS = 2_000;
 // Unused queries stay for offline reading; queryPersistence bounds what is stored.
 const GARBAGE_COLLECTION_TIME_MS = Infinity;
 
+// A polled query fails every few seconds during an outage, which is reported once.
+const reportedQueries = new WeakSet();
+
+function retryQuery(query) {
+  reportedQueries.delete(query);
+  query.fetch().catch(() => {});
+}
+
 // Without data the screen shows an error state, and without a response the offline banner.
 function reportRefreshFailure(error, query) {
-  if (error.status >= 500 && query.state.data !== undefined && query.isActive()) {
-    showErrorToast(error, () => query.fetch().catch(() => {}));
+  const isShowingData = query.state.data !== undefined && query.isActive();
+  if (error.status >= 500 && isShowingData && !reportedQueries.has(query)) {
+    reportedQueries.add(query);
+    showErrorToast(error, () => retryQuery(query));
   }
 }
 
 export function createQueryClient() {
   return new QueryClient({
-    queryCache: new QueryCache({ onError: reportRefreshFailure }),
+    queryCache: new QueryCache({
+      onError: reportRefreshFailure,
+      onSuccess: (_data, query) => reportedQueries.delete(query),
+    }),
     defaultOptions: {
       // The default network mode would pause offline writes and replay them later.
       queries: {
