@@ -67,7 +67,7 @@ export const profile = {
       },
       notListed: 'Not on the list?',
       useTypedName: 'Use “{{name}}”',
-      typedNameHint: 'Courses written together, like S-130/190, each count.',
+      typedNameHint: 'A name like S-130/190 counts as both courses.',
       noMatches: 'No matches',
       noMatchesMessage: 'Try another name, or a code such as FFT2.',
     },
