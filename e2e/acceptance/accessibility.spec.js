@@ -2,6 +2,9 @@ import { listAccessibilityViolations } from '../support/accessibility.js';
 import { openLink, openTab, pressButton, TAB_NAMES, waitUntilLoaded } from '../support/actions.js';
 import { expect, test } from '../support/fixtures.js';
 
+// Each test loads the seed and runs axe on up to nine screens.
+test.describe.configure({ timeout: 240_000 });
+
 async function getFirstItem(user, path) {
   return (await user.api.get(path).expect(200)).body.items[0];
 }
@@ -57,7 +60,14 @@ test('Assignment has no serious axe violation', async ({ server, openApp }) => {
   await expectAccessibleLinks(page, [`assignments/${assignment.id}`]);
 });
 
-test("an admin's main screens have no serious axe violation in dark mode", async ({
+test("an admin's tabs have no serious axe violation in dark mode", async ({ server, openApp }) => {
+  const { owner } = await server.seed();
+  const page = await openApp(owner, { colorScheme: 'dark' });
+
+  await expectAccessibleTabs(page);
+});
+
+test("an admin's callout screens have no serious axe violation in dark mode", async ({
   server,
   openApp,
 }) => {
@@ -67,7 +77,6 @@ test("an admin's main screens have no serious axe violation in dark mode", async
   const companyPath = `companies/${owner.companies[0].id}`;
   const page = await openApp(owner, { colorScheme: 'dark' });
 
-  await expectAccessibleTabs(page);
   await expectAccessibleLinks(page, [
     `${companyPath}/new-callout`,
     `${companyPath}/readiness`,
