@@ -1,4 +1,75 @@
 export interface paths {
+    "/opportunities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List the open opportunities that have not ended */
+        get: operations["listOpportunities"];
+        put?: never;
+        /** Create an opportunity as a draft or open (admins) */
+        post: operations["createOpportunity"];
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/opportunities/{id}": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get an opportunity with the viewer's qualification and application */
+        get: operations["getOpportunity"];
+        put?: never;
+        post?: never;
+        /** Delete a draft (admins) */
+        delete: operations["deleteOpportunity"];
+        options?: never;
+        head?: never;
+        /** Edit, publish or close an opportunity (admins) */
+        patch: operations["updateOpportunity"];
+        trace?: never;
+    };
+    "/companies/{id}/opportunities": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** List a company's opportunities of any status (admins) */
+        get: operations["listCompanyOpportunities"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+    "/time-zone": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Get the IANA time zone at a coordinate */
+        get: operations["getTimeZone"];
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/health": {
         parameters: {
             query?: never;
@@ -734,77 +805,6 @@ export interface paths {
         };
         /** List a new company's first steps */
         get: operations["getCompanyChecklist"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/opportunities": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List the open opportunities that have not ended */
-        get: operations["listOpportunities"];
-        put?: never;
-        /** Create an opportunity as a draft or open (admins) */
-        post: operations["createOpportunity"];
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/opportunities/{id}": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get an opportunity with the viewer's qualification and application */
-        get: operations["getOpportunity"];
-        put?: never;
-        post?: never;
-        /** Delete a draft (admins) */
-        delete: operations["deleteOpportunity"];
-        options?: never;
-        head?: never;
-        /** Edit, publish or close an opportunity (admins) */
-        patch: operations["updateOpportunity"];
-        trace?: never;
-    };
-    "/companies/{id}/opportunities": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** List a company's opportunities of any status (admins) */
-        get: operations["listCompanyOpportunities"];
-        put?: never;
-        post?: never;
-        delete?: never;
-        options?: never;
-        head?: never;
-        patch?: never;
-        trace?: never;
-    };
-    "/time-zone": {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        /** Get the IANA time zone at a coordinate */
-        get: operations["getTimeZone"];
         put?: never;
         post?: never;
         delete?: never;
@@ -1798,6 +1798,82 @@ export interface paths {
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
+        BoardItem: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            companyId: string;
+            /** @enum {string} */
+            kind: "job" | "training" | "event";
+            title: string;
+            region: components["schemas"]["Region"];
+            location: components["schemas"]["Location"];
+            timeZone: string;
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            positionsNeeded: number;
+            positions: components["schemas"]["Position"][];
+            requiredCerts: string[];
+            pay: components["schemas"]["Pay"] | null;
+            urgent: boolean;
+            /** @enum {string} */
+            status: "draft" | "open" | "filled" | "closed";
+            description: string;
+            company: components["schemas"]["CompanySummary"];
+            openingCount: number;
+            distanceKm: number | null;
+            qualification: components["schemas"]["Qualification"];
+            application: {
+                /** @enum {string} */
+                type: "interested" | "applied";
+                /** @enum {string} */
+                status: "pending" | "accepted" | "declined" | "withdrawn";
+            } | null;
+        };
+        /** @enum {string} */
+        Region: "NWCC" | "ONCC" | "OSCC" | "NRCC" | "GBCC" | "SWCC" | "RMCC" | "AICC" | "EACC" | "SACC" | "OTHER";
+        Location: {
+            lat: number;
+            lng: number;
+            label: string;
+        };
+        Position: {
+            code: components["schemas"]["PositionCode"];
+            count: number;
+            pay?: components["schemas"]["Pay"] | null;
+        };
+        /** @enum {string} */
+        PositionCode: "FFT2" | "FFT1" | "CRWB" | "ENGB" | "ENOP" | "FAL3" | "FAL2" | "FAL1" | "FELB" | "FIRB" | "HEQB" | "ICT5" | "ICT4" | "STEN" | "TFLD" | "DIVS" | "READ" | "RADO" | "BCMG" | "PTRC" | "HECM" | "EDRC" | "IADP" | "EMTF" | "EMPF";
+        Pay: {
+            amount: number;
+            /** @enum {string} */
+            unit: "hour" | "day" | "total";
+        };
+        CompanySummary: {
+            /** Format: uuid */
+            id: string;
+            name: string;
+            /** @enum {string} */
+            type: "company" | "agency";
+            region: components["schemas"]["Region"];
+            /** Format: uuid */
+            logoKey: string | null;
+        };
+        Qualification: {
+            qualifies: boolean;
+            missingCerts: {
+                name: string;
+                /** Format: date */
+                expiresOn: string | null;
+            }[];
+            missingPositions: {
+                name: string;
+                /** Format: date */
+                expiresOn: string | null;
+            }[];
+        };
         Error: {
             error: {
                 code: string;
@@ -1809,6 +1885,94 @@ export interface components {
                     [key: string]: string;
                 };
             };
+        };
+        OpportunityDetail: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            companyId: string;
+            /** @enum {string} */
+            kind: "job" | "training" | "event";
+            title: string;
+            region: components["schemas"]["Region"];
+            location: components["schemas"]["Location"];
+            timeZone: string;
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            positionsNeeded: number;
+            positions: components["schemas"]["Position"][];
+            requiredCerts: string[];
+            pay: components["schemas"]["Pay"] | null;
+            urgent: boolean;
+            /** @enum {string} */
+            status: "draft" | "open" | "filled" | "closed";
+            description: string;
+            /** Format: date-time */
+            createdAt: string;
+            incidentName: string | null;
+            incidentNumber: string | null;
+            requestNumber: string | null;
+            /** Format: date-time */
+            reportAt: string | null;
+            reportLocation: components["schemas"]["Location"] | null;
+            reportTimeZone: string | null;
+            /** Format: uuid */
+            crewId: string | null;
+            backfill: boolean | null;
+            offerWindowMinutes: number | null;
+            company: components["schemas"]["CompanySummary"];
+            openingCount: number;
+            requirementNames: string[];
+            isAdmin: boolean;
+            pendingApplicationCount: number | null;
+            qualification: components["schemas"]["Qualification"];
+            application: components["schemas"]["Application"] | null;
+            /** Format: uuid */
+            offerId: string | null;
+        };
+        Application: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            opportunityId: string;
+            /** Format: uuid */
+            userId: string;
+            /** @enum {string} */
+            type: "interested" | "applied";
+            /** @enum {string} */
+            status: "pending" | "accepted" | "declined" | "withdrawn";
+            note: string;
+            sharePhone: boolean;
+            /** Format: date-time */
+            createdAt: string;
+        };
+        CompanyOpportunity: {
+            /** Format: uuid */
+            id: string;
+            /** Format: uuid */
+            companyId: string;
+            /** @enum {string} */
+            kind: "job" | "training" | "event";
+            title: string;
+            region: components["schemas"]["Region"];
+            location: components["schemas"]["Location"];
+            timeZone: string;
+            /** Format: date-time */
+            startsAt: string;
+            /** Format: date-time */
+            endsAt: string;
+            positionsNeeded: number;
+            positions: components["schemas"]["Position"][];
+            requiredCerts: string[];
+            pay: components["schemas"]["Pay"] | null;
+            urgent: boolean;
+            /** @enum {string} */
+            status: "draft" | "open" | "filled" | "closed";
+            company: components["schemas"]["CompanySummary"];
+            openingCount: number;
+            pendingApplicationCount: number;
         };
         Session: {
             token: string;
@@ -1847,19 +2011,12 @@ export interface components {
                 role: "owner" | "admin";
             }[];
         };
-        Location: {
-            lat: number;
-            lng: number;
-            label: string;
-        };
         EmergencyContact: {
             name: string;
             phone: string;
             /** @default  */
             relationship: string;
         };
-        /** @enum {string} */
-        Region: "NWCC" | "ONCC" | "OSCC" | "NRCC" | "GBCC" | "SWCC" | "RMCC" | "AICC" | "EACC" | "SACC" | "OTHER";
         UserSearchResult: {
             /** Format: uuid */
             id: string;
@@ -1922,16 +2079,6 @@ export interface components {
             verifiedBy: components["schemas"]["UserSummary"] | null;
             /** Format: date-time */
             verifiedAt: string;
-        };
-        CompanySummary: {
-            /** Format: uuid */
-            id: string;
-            name: string;
-            /** @enum {string} */
-            type: "company" | "agency";
-            region: components["schemas"]["Region"];
-            /** Format: uuid */
-            logoKey: string | null;
         };
         UserSummary: {
             /** Format: uuid */
@@ -2087,8 +2234,6 @@ export interface components {
                 isElsewhere: boolean;
             }[];
         };
-        /** @enum {string} */
-        PositionCode: "FFT2" | "FFT1" | "CRWB" | "ENGB" | "ENOP" | "FAL3" | "FAL2" | "FAL1" | "FELB" | "FIRB" | "HEQB" | "ICT5" | "ICT4" | "STEN" | "TFLD" | "DIVS" | "READ" | "RADO" | "BCMG" | "PTRC" | "HECM" | "EDRC" | "IADP" | "EMTF" | "EMPF";
         RosterMember: {
             /** Format: uuid */
             id: string;
@@ -2194,150 +2339,6 @@ export interface components {
                 isDone: boolean;
             }[];
         };
-        BoardItem: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            companyId: string;
-            /** @enum {string} */
-            kind: "job" | "training" | "event";
-            title: string;
-            region: components["schemas"]["Region"];
-            location: components["schemas"]["Location"];
-            timeZone: string;
-            /** Format: date-time */
-            startsAt: string;
-            /** Format: date-time */
-            endsAt: string;
-            positionsNeeded: number;
-            positions: components["schemas"]["Position"][];
-            requiredCerts: string[];
-            pay: components["schemas"]["Pay"] | null;
-            urgent: boolean;
-            /** @enum {string} */
-            status: "draft" | "open" | "filled" | "closed";
-            company: components["schemas"]["CompanySummary"];
-            openingCount: number;
-            distanceKm: number | null;
-            qualification: components["schemas"]["Qualification"];
-            application: {
-                /** @enum {string} */
-                type: "interested" | "applied";
-                /** @enum {string} */
-                status: "pending" | "accepted" | "declined" | "withdrawn";
-            } | null;
-        };
-        Position: {
-            code: components["schemas"]["PositionCode"];
-            count: number;
-            pay?: components["schemas"]["Pay"] | null;
-        };
-        Pay: {
-            amount: number;
-            /** @enum {string} */
-            unit: "hour" | "day" | "total";
-        };
-        Qualification: {
-            qualifies: boolean;
-            missingCerts: {
-                name: string;
-                /** Format: date */
-                expiresOn: string | null;
-            }[];
-            missingPositions: {
-                name: string;
-                /** Format: date */
-                expiresOn: string | null;
-            }[];
-        };
-        OpportunityDetail: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            companyId: string;
-            /** @enum {string} */
-            kind: "job" | "training" | "event";
-            title: string;
-            region: components["schemas"]["Region"];
-            location: components["schemas"]["Location"];
-            timeZone: string;
-            /** Format: date-time */
-            startsAt: string;
-            /** Format: date-time */
-            endsAt: string;
-            positionsNeeded: number;
-            positions: components["schemas"]["Position"][];
-            requiredCerts: string[];
-            pay: components["schemas"]["Pay"] | null;
-            urgent: boolean;
-            /** @enum {string} */
-            status: "draft" | "open" | "filled" | "closed";
-            description: string;
-            /** Format: date-time */
-            createdAt: string;
-            incidentName: string | null;
-            incidentNumber: string | null;
-            requestNumber: string | null;
-            /** Format: date-time */
-            reportAt: string | null;
-            reportLocation: components["schemas"]["Location"] | null;
-            reportTimeZone: string | null;
-            /** Format: uuid */
-            crewId: string | null;
-            backfill: boolean | null;
-            offerWindowMinutes: number | null;
-            company: components["schemas"]["CompanySummary"];
-            openingCount: number;
-            requirementNames: string[];
-            isAdmin: boolean;
-            pendingApplicationCount: number | null;
-            qualification: components["schemas"]["Qualification"];
-            application: components["schemas"]["Application"] | null;
-            /** Format: uuid */
-            offerId: string | null;
-        };
-        Application: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            opportunityId: string;
-            /** Format: uuid */
-            userId: string;
-            /** @enum {string} */
-            type: "interested" | "applied";
-            /** @enum {string} */
-            status: "pending" | "accepted" | "declined" | "withdrawn";
-            note: string;
-            sharePhone: boolean;
-            /** Format: date-time */
-            createdAt: string;
-        };
-        CompanyOpportunity: {
-            /** Format: uuid */
-            id: string;
-            /** Format: uuid */
-            companyId: string;
-            /** @enum {string} */
-            kind: "job" | "training" | "event";
-            title: string;
-            region: components["schemas"]["Region"];
-            location: components["schemas"]["Location"];
-            timeZone: string;
-            /** Format: date-time */
-            startsAt: string;
-            /** Format: date-time */
-            endsAt: string;
-            positionsNeeded: number;
-            positions: components["schemas"]["Position"][];
-            requiredCerts: string[];
-            pay: components["schemas"]["Pay"] | null;
-            urgent: boolean;
-            /** @enum {string} */
-            status: "draft" | "open" | "filled" | "closed";
-            company: components["schemas"]["CompanySummary"];
-            openingCount: number;
-            pendingApplicationCount: number;
-        };
         OwnApplication: {
             /** Format: uuid */
             id: string;
@@ -2420,8 +2421,9 @@ export interface components {
         };
         IneligibilityReason: {
             /** @enum {string} */
-            code: "not_active_member" | "unavailable" | "certification_missing" | "certification_expiring" | "committed_elsewhere" | "already_offered" | "already_accepted";
+            code: "not_active_member" | "unavailable" | "certification_missing" | "certification_expiring" | "committed_elsewhere" | "already_assigned" | "already_offered" | "already_accepted" | "already_released";
             dates?: string[];
+            /** @description The certification, or for already_assigned the incident. */
             name?: string;
             /** Format: date */
             expiresOn?: string;
@@ -3090,6 +3092,308 @@ export interface components {
 }
 export type $defs = Record<string, never>;
 export interface operations {
+    listOpportunities: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                lat?: number;
+                lng?: number;
+                radiusKm?: number;
+                kind?: "job" | "training" | "event";
+                region?: components["schemas"]["Region"];
+                companyId?: string;
+                search?: string;
+                sort?: "soonest" | "nearest";
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["BoardItem"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    createOpportunity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind: "job" | "training" | "event";
+                    title: string;
+                    description?: string;
+                    region?: components["schemas"]["Region"];
+                    location: components["schemas"]["Location"];
+                    /** Format: date-time */
+                    startsAt: string;
+                    /** Format: date-time */
+                    endsAt: string;
+                    positionsNeeded: number;
+                    positions?: components["schemas"]["Position"][];
+                    requiredCerts?: string[];
+                    pay?: components["schemas"]["Pay"] | null;
+                    urgent?: boolean;
+                    incidentName?: string | null;
+                    incidentNumber?: string | null;
+                    requestNumber?: string | null;
+                    /** Format: date-time */
+                    reportAt?: string | null;
+                    reportLocation?: components["schemas"]["Location"] | null;
+                    /** Format: uuid */
+                    crewId?: string | null;
+                    backfill?: boolean;
+                    offerWindowMinutes?: number;
+                    /** Format: uuid */
+                    companyId: string;
+                    /** @enum {string} */
+                    status?: "draft" | "open";
+                    clientRequestId?: string;
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            201: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OpportunityDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getOpportunity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OpportunityDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    deleteOpportunity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            204: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content?: never;
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    updateOpportunity: {
+        parameters: {
+            query?: never;
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: {
+            content: {
+                "application/json": {
+                    /** @enum {string} */
+                    kind?: "job" | "training" | "event";
+                    title?: string;
+                    description?: string;
+                    region?: components["schemas"]["Region"];
+                    location?: components["schemas"]["Location"];
+                    /** Format: date-time */
+                    startsAt?: string;
+                    /** Format: date-time */
+                    endsAt?: string;
+                    positionsNeeded?: number;
+                    positions?: components["schemas"]["Position"][];
+                    requiredCerts?: string[];
+                    pay?: components["schemas"]["Pay"] | null;
+                    urgent?: boolean;
+                    incidentName?: string | null;
+                    incidentNumber?: string | null;
+                    requestNumber?: string | null;
+                    /** Format: date-time */
+                    reportAt?: string | null;
+                    reportLocation?: components["schemas"]["Location"] | null;
+                    /** Format: uuid */
+                    crewId?: string | null;
+                    backfill?: boolean;
+                    offerWindowMinutes?: number;
+                    /** @enum {string} */
+                    status?: "draft" | "open" | "closed";
+                };
+            };
+        };
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["OpportunityDetail"];
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    listCompanyOpportunities: {
+        parameters: {
+            query?: {
+                limit?: number;
+                cursor?: string;
+                status?: "draft" | "open" | "filled" | "closed";
+            };
+            header?: never;
+            path: {
+                id: string;
+            };
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        items: components["schemas"]["CompanyOpportunity"][];
+                        nextCursor: string | null;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
+    getTimeZone: {
+        parameters: {
+            query: {
+                lat: number;
+                lng: number;
+            };
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        requestBody?: never;
+        responses: {
+            /** @description Success */
+            200: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": {
+                        timeZone: string;
+                    };
+                };
+            };
+            /** @description Error */
+            default: {
+                headers: {
+                    [name: string]: unknown;
+                };
+                content: {
+                    "application/json": components["schemas"]["Error"];
+                };
+            };
+        };
+    };
     getHealth: {
         parameters: {
             query?: never;
@@ -3532,6 +3836,7 @@ export interface operations {
                      * @default null
                      */
                     fileKey?: string | null;
+                    clientRequestId?: string;
                     /**
                      * @description Catalog entries below this one to add with the same issuer and dates
                      * @default []
@@ -3686,6 +3991,7 @@ export interface operations {
                     evaluatedOn: string;
                     /** Format: uuid */
                     fileKey: string;
+                    clientRequestId?: string;
                 };
             };
         };
@@ -5027,308 +5333,6 @@ export interface operations {
                 };
                 content: {
                     "application/json": components["schemas"]["CompanyChecklist"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    listOpportunities: {
-        parameters: {
-            query?: {
-                limit?: number;
-                cursor?: string;
-                lat?: number;
-                lng?: number;
-                radiusKm?: number;
-                kind?: "job" | "training" | "event";
-                region?: components["schemas"]["Region"];
-                companyId?: string;
-                search?: string;
-                sort?: "soonest" | "nearest";
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Success */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["BoardItem"][];
-                        nextCursor: string | null;
-                    };
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    createOpportunity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: {
-            content: {
-                "application/json": {
-                    /** @enum {string} */
-                    kind: "job" | "training" | "event";
-                    title: string;
-                    description?: string;
-                    region?: components["schemas"]["Region"];
-                    location: components["schemas"]["Location"];
-                    /** Format: date-time */
-                    startsAt: string;
-                    /** Format: date-time */
-                    endsAt: string;
-                    positionsNeeded: number;
-                    positions?: components["schemas"]["Position"][];
-                    requiredCerts?: string[];
-                    pay?: components["schemas"]["Pay"] | null;
-                    urgent?: boolean;
-                    incidentName?: string | null;
-                    incidentNumber?: string | null;
-                    requestNumber?: string | null;
-                    /** Format: date-time */
-                    reportAt?: string | null;
-                    reportLocation?: components["schemas"]["Location"] | null;
-                    /** Format: uuid */
-                    crewId?: string | null;
-                    backfill?: boolean;
-                    offerWindowMinutes?: number;
-                    /** Format: uuid */
-                    companyId: string;
-                    /** @enum {string} */
-                    status?: "draft" | "open";
-                    clientRequestId?: string;
-                };
-            };
-        };
-        responses: {
-            /** @description Success */
-            201: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["OpportunityDetail"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    getOpportunity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Success */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["OpportunityDetail"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    deleteOpportunity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Success */
-            204: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content?: never;
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    updateOpportunity: {
-        parameters: {
-            query?: never;
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: {
-            content: {
-                "application/json": {
-                    /** @enum {string} */
-                    kind?: "job" | "training" | "event";
-                    title?: string;
-                    description?: string;
-                    region?: components["schemas"]["Region"];
-                    location?: components["schemas"]["Location"];
-                    /** Format: date-time */
-                    startsAt?: string;
-                    /** Format: date-time */
-                    endsAt?: string;
-                    positionsNeeded?: number;
-                    positions?: components["schemas"]["Position"][];
-                    requiredCerts?: string[];
-                    pay?: components["schemas"]["Pay"] | null;
-                    urgent?: boolean;
-                    incidentName?: string | null;
-                    incidentNumber?: string | null;
-                    requestNumber?: string | null;
-                    /** Format: date-time */
-                    reportAt?: string | null;
-                    reportLocation?: components["schemas"]["Location"] | null;
-                    /** Format: uuid */
-                    crewId?: string | null;
-                    backfill?: boolean;
-                    offerWindowMinutes?: number;
-                    /** @enum {string} */
-                    status?: "draft" | "open" | "closed";
-                };
-            };
-        };
-        responses: {
-            /** @description Success */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["OpportunityDetail"];
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    listCompanyOpportunities: {
-        parameters: {
-            query?: {
-                limit?: number;
-                cursor?: string;
-                status?: "draft" | "open" | "filled" | "closed";
-            };
-            header?: never;
-            path: {
-                id: string;
-            };
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Success */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        items: components["schemas"]["CompanyOpportunity"][];
-                        nextCursor: string | null;
-                    };
-                };
-            };
-            /** @description Error */
-            default: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": components["schemas"]["Error"];
-                };
-            };
-        };
-    };
-    getTimeZone: {
-        parameters: {
-            query: {
-                lat: number;
-                lng: number;
-            };
-            header?: never;
-            path?: never;
-            cookie?: never;
-        };
-        requestBody?: never;
-        responses: {
-            /** @description Success */
-            200: {
-                headers: {
-                    [name: string]: unknown;
-                };
-                content: {
-                    "application/json": {
-                        timeZone: string;
-                    };
                 };
             };
             /** @description Error */
