@@ -1,5 +1,5 @@
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
+import { hashKey, useMutation, useQueryClient } from '@tanstack/react-query';
+import { useId, useRef } from 'react';
 import { i18n } from '../i18n';
 import { translateError } from '../i18n/translateError';
 import { showToast } from '../store/toastStore';
@@ -15,8 +15,9 @@ function showFieldErrors(form, error) {
 }
 
 /**
- * A write. It is never queued, and `mutate` ignores a call while one is pending. Afterwards every
- * query is stale: the visible screen refetches now and the others when they are shown.
+ * A write. It fails at once without a network. While one is pending, `mutate` ignores the same
+ * variables (a double tap) and sends different ones after it. Afterwards every query is stale: the
+ * visible screen refetches now and the others when they are shown.
  *
  * @param {object} options
  * @param {(variables: any) => Promise<any>} options.mutationFn
@@ -36,9 +37,11 @@ export function useApiMutation({
   onError,
 }) {
   const queryClient = useQueryClient();
-  const isPendingRef = useRef(false);
+  const scopeId = useId();
+  const pendingVariablesRef = useRef([]);
 
   const mutation = useMutation({
+    scope: { id: scopeId },
     mutationFn: (variables) => mutationFn(variables),
     onSuccess: async (result, variables) => {
       await updateCache?.(result, variables);
@@ -53,15 +56,17 @@ export function useApiMutation({
       showErrorToast(error, () => mutate(variables));
     },
     onSettled: (_result, error) => {
-      isPendingRef.current = false;
+      pendingVariablesRef.current.shift();
       // A 400 changed nothing; a conflict or a timeout means that the screen may be outdated.
       if (error?.status !== 400 && error?.code !== 'offline') queryClient.invalidateQueries();
     },
   });
 
   function mutate(variables) {
-    if (isPendingRef.current) return;
-    isPendingRef.current = true;
+    const pendingVariables = pendingVariablesRef.current;
+    if (pendingVariables.length > 0 && hashKey(pendingVariables.slice(-1)) === hashKey([variables]))
+      return;
+    pendingVariables.push(variables);
     mutation.mutate(variables);
   }
 

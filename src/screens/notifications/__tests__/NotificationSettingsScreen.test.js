@@ -44,6 +44,27 @@ it('adds a switched-off type to the muted types', async () => {
   );
 });
 
+it('saves a second switch that is tapped while the first is saving', async () => {
+  let finishSaving;
+  const response = new Promise((resolve) => {
+    finishSaving = resolve;
+  });
+  const { listRequests } = await renderScreen(NotificationSettingsScreen, {
+    responses: { 'PATCH /me': () => response },
+  });
+
+  await pressElement(getSwitch(/^Gear/));
+  await pressElement(getSwitch(/^Reminders/));
+  finishSaving(buildAccount());
+
+  await waitFor(() =>
+    expect(listRequests('PATCH /me').at(-1).body.mutedNotificationTypes).toEqual([
+      'gear',
+      'certification',
+    ]),
+  );
+});
+
 it('asks before muting offers', async () => {
   const { listRequests } = await renderScreen(NotificationSettingsScreen);
 
