@@ -44,7 +44,8 @@ test('a cold start with no network shows the cached list and its age', async ({
 test('a detail that was opened before opens with no network', async ({ server, openApp }) => {
   const { page, opportunity } = await openCachedBoard(server, openApp);
   await openLink(page, `opportunities/${opportunity.id}`);
-  await waitUntilCached(page, 'Bring boots.');
+  // Only the detail response has this field.
+  await waitUntilCached(page, 'requirementNames');
   await setAirplaneMode(page, true);
   await restartApp(page);
 

@@ -51,7 +51,7 @@ export function useCompanyOpportunities(companyId, status) {
   });
 }
 
-/** While `isPlaceholderData`, `data` is a list item: it lacks the description and viewer fields. */
+/** While `isPlaceholderData`, `data` is a list item: it lacks the report details and viewer fields. */
 export function useOpportunity(opportunityId, options) {
   const queryClient = useQueryClient();
   return useApiQuery({

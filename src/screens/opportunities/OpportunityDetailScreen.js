@@ -7,6 +7,7 @@ import { useOpportunity } from '../../queries/opportunityQueries';
 import { AdminActions } from './components/AdminActions';
 import { AdminMenu } from './components/AdminMenu';
 import { OpportunityBody } from './components/OpportunityBody';
+import { OpportunityDescription } from './components/OpportunityDescription';
 import { OpportunityFacts } from './components/OpportunityFacts';
 import { OpportunityHero } from './components/OpportunityHero';
 import { hasWorkerActions, WorkerActions } from './components/WorkerActions';
@@ -61,6 +62,7 @@ export function OpportunityDetailScreen({ navigation, route }) {
             ) : (
               <>
                 <OpportunityFacts opportunity={opportunity} />
+                <OpportunityDescription description={opportunity.description} />
                 <Skeleton shape="detail" />
               </>
             )}

@@ -1,10 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Button, Card, Notice, Section, Text } from '../../../components';
+import { Button, Notice, Section } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
 import { useAccount } from '../../../queries/accountQueries';
 import { LocationCard } from '../../location/components/LocationCard';
 import { ApplicationStatus } from './ApplicationStatus';
+import { OpportunityDescription } from './OpportunityDescription';
 import { OpportunityFacts } from './OpportunityFacts';
 import { Requirements } from './Requirements';
 
@@ -29,13 +30,7 @@ export function OpportunityBody({ opportunity }) {
       ) : null}
       {isAdmin ? null : <ApplicationStatus opportunity={opportunity} />}
       <OpportunityFacts opportunity={opportunity} />
-      {description ? (
-        <Section icon="document-text-outline" title={t('detail.about')}>
-          <Card>
-            <Text selectable>{description}</Text>
-          </Card>
-        </Section>
-      ) : null}
+      <OpportunityDescription description={description} />
       <Requirements opportunity={opportunity} showsMatch={isWorker && !isAdmin} />
       <Section icon="location-outline" title={t('detail.location')}>
         <LocationCard location={location} />
