@@ -66,7 +66,7 @@ export function Screen({
         />
       )}
       {hasHero ? null : offlineBanner}
-      <View style={styles.content}>{children}</View>
+      <View style={[styles.content, isTab && isOffline && styles.belowBanner]}>{children}</View>
       {hasHero ? offlineBanner : null}
       {footer ? (
         <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
@@ -81,6 +81,7 @@ const createStyles = ({ colors }) =>
   StyleSheet.create({
     screen: { flex: 1, backgroundColor: colors.background },
     content: { flex: 1 },
+    belowBanner: { paddingTop: SPACING.sm },
     footer: {
       gap: SPACING.sm,
       paddingHorizontal: SPACING.lg,

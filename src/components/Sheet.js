@@ -46,7 +46,7 @@ function SheetPanel({ title, onClose, header, footer, isTall, isScrollable = tru
         aria-hidden
         tabIndex={-1}
         onPress={onClose}
-        style={[!isTall && styles.fill, { minHeight: insets.top + SPACING.xl }]}
+        style={[!isTall && styles.fill, { minHeight: insets.top + SPACING.md }]}
       />
       <Animated.View
         role="dialog"
