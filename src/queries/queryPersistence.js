@@ -11,7 +11,7 @@ const CACHE_FORMAT_VERSION = '1';
 
 const getStorageKey = (userId) => `queries.${userId}`;
 
-/** Returns the query with its last data as a success, and at most MAX_STORED_PAGE_COUNT pages. */
+/** Returns the query with its last data as a stale success, and at most MAX_STORED_PAGE_COUNT pages. */
 function trimQuery(query) {
   const { data } = query.state;
   const storedData = data?.pageParams
@@ -21,7 +21,7 @@ function trimQuery(query) {
       }
     : data;
   const state = { ...query.state, data: storedData, status: 'success', error: null };
-  return { ...query, state: { ...state, fetchFailureReason: null } };
+  return { ...query, state: { ...state, fetchFailureReason: null, isInvalidated: true } };
 }
 
 /** `meta.isPinnedUntilEnd` pins a record until its `endsAt`. */

@@ -47,6 +47,12 @@ it('stores the last data of a failed query as a success', () => {
   expect(state).toMatchObject({ data: 'rows', status: 'success', error: null });
 });
 
+it('stores a query as stale, so that a cold start refreshes it', () => {
+  const [{ state }] = getStoredQueries([buildQuery('list', { isInvalidated: false })]);
+
+  expect(state.isInvalidated).toBe(true);
+});
+
 it('stores the first four pages of a long list', () => {
   const pages = [1, 2, 3, 4, 5, 6];
 
