@@ -1,3 +1,4 @@
+import { assignmentJobs } from '../modules/assignments/jobs.js';
 import { authJobs } from '../modules/auth/jobs.js';
 import { calloutJobs } from '../modules/callouts/jobs.js';
 import { fileJobs } from '../modules/files/jobs.js';
@@ -25,6 +26,7 @@ export const jobs = {
   ...opportunityJobs,
   ...offerJobs,
   ...calloutJobs,
+  ...assignmentJobs,
   ...gearJobs,
   ...notificationJobs,
 };

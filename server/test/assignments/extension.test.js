@@ -1,7 +1,12 @@
 import { addDays } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { setUpServer } from '../support/setUpServer.js';
-import { createAssignmentFactories, getAssignment, releaseMember } from './assignmentFactories.js';
+import {
+  createAssignmentFactories,
+  getAssignment,
+  getIncident,
+  releaseMember,
+} from './assignmentFactories.js';
 
 const testServer = setUpServer();
 const { server, createCertification, createMember, createMembership, createOffer } = testServer;
@@ -157,5 +162,68 @@ describe('POST /opportunities/:id/incident/extension', () => {
     const { body } = await extendIncident(incident, '2026-08-12T00:00:00Z').expect(400);
 
     expect(body.error.code).toBe('extension_too_early');
+  });
+});
+
+describe('releaseDepartedMembers', () => {
+  /** Returns an extended incident whose second member, without a red card, keeps ORIGINAL_END. */
+  async function createExtendedIncident() {
+    const incident = await createEndingIncident({
+      requiredCerts: ['Red card'],
+      positionsNeeded: 2,
+    });
+    await createCrewMember(incident, { certifications: ['Red card'] });
+    const leavingMember = await createCrewMember(incident);
+    await extendIncident(incident).expect(200);
+    return { incident, leavingMember };
+  }
+
+  function runJobAt(timestamp) {
+    server.context.clock.set(timestamp);
+    return testServer.runJob('releaseDepartedMembers');
+  }
+
+  it('lets a replacement take the position of a member who has left', async () => {
+    const { incident } = await createExtendedIncident();
+    const replacement = await createMember(incident.company, { certifications: ['Red card'] });
+
+    await runJobAt(ORIGINAL_END);
+
+    const { body } = await incident.owner.api
+      .post(`/opportunities/${incident.id}/offers`, { userIds: [replacement.id] })
+      .expect(201);
+    const acceptance = await replacement.api.post(`/offers/${body.items[0].id}/accept`);
+    expect(acceptance.body.status).toBe('accepted');
+  });
+
+  it("keeps the member's end when the job runs late", async () => {
+    const { leavingMember } = await createExtendedIncident();
+
+    await runJobAt('2026-08-16T00:00:00Z');
+
+    expect(await getAssignment(leavingMember)).toMatchObject({
+      stage: 'released',
+      endsAt: ORIGINAL_END,
+    });
+  });
+
+  it('notifies the admins once', async () => {
+    const { incident } = await createExtendedIncident();
+
+    await runJobAt(ORIGINAL_END);
+    await runJobAt(ORIGINAL_END);
+
+    expect(await listNotificationEvents(incident.owner)).toEqual(['membersDeparted']);
+  });
+
+  it.each([
+    ['before the member leaves', '2026-08-15T00:59:00Z'],
+    ['after the opportunity has ended', EXTENDED_END],
+  ])('keeps the opportunity filled %s', async (_, timestamp) => {
+    const { incident } = await createExtendedIncident();
+
+    await runJobAt(timestamp);
+
+    expect((await getIncident(incident)).status).toBe('filled');
   });
 });

@@ -23,4 +23,16 @@ export const assignmentEvents = {
       body: 'Tú sigues saliendo el {{endDate}}, por otra asignación o por una certificación.',
     },
   },
+  membersDeparted: {
+    type: 'callout',
+    targetType: 'urgentFill',
+    en: {
+      title: '{{title}} needs a replacement',
+      body: 'Not everyone could stay. Send offers to fill the crew again.',
+    },
+    es: {
+      title: '{{title}} necesita un relevo',
+      body: 'No todos pudieron quedarse. Envía ofertas para completar la cuadrilla.',
+    },
+  },
 };

@@ -1,0 +1,5 @@
+import { releaseDepartedMembers } from './releaseDepartedMembers.js';
+
+export const assignmentJobs = {
+  releaseDepartedMembers: { schedule: '* * * * *', run: releaseDepartedMembers },
+};
