@@ -129,6 +129,16 @@ describe('GET /companies/:id/readiness', () => {
     expect((await getReadiness(company)).counts).toMatchObject({ available: 1, assigned: 1 });
   });
 
+  it('counts a member who reports tomorrow as available, as the roster shows them', async () => {
+    const company = await createCompany();
+    const opportunity = await createUrgentOpportunity(company, {
+      startsAt: '2030-07-02T13:00:00Z',
+    });
+    await createOffer(opportunity, await createMarkedMember(company), { status: 'accepted' });
+
+    expect((await getReadiness(company)).counts).toMatchObject({ available: 1, assigned: 0 });
+  });
+
   it('counts a member who is committed elsewhere as neither', async () => {
     const company = await createCompany();
     await assignMember(await createCompany(), await createMarkedMember(company));

@@ -59,7 +59,7 @@ function findCertificationIssues(certifications, today) {
   );
 }
 
-/** Lists every active member with `issues`, and `availability` for today and tomorrow. */
+/** Lists every active member with `issues`, and `availability` on `today`. */
 export async function listMemberReadiness(context, companyId, today) {
   const members = await listActiveMembers(context, companyId, today);
   const certifications = await context
@@ -73,7 +73,7 @@ export async function listMemberReadiness(context, companyId, today) {
     context,
     companyId,
     map(members, 'userId'),
-    { from: today, to: addCalendarDays(today, 1) },
+    { from: today, to: today },
   );
 
   return members.map(({ hasMarks, ...member }) => {

@@ -7,7 +7,6 @@ import { getCurrentDate } from './calendarDates.js';
 import { listMemberReadiness } from './memberReadiness.js';
 import { ISSUE_TYPES } from './schemas.js';
 
-const AVAILABLE_STATES = ['available', 'partly_available'];
 const nameCollator = new Intl.Collator('en');
 
 function hasIssue(member, issueType) {
@@ -19,7 +18,7 @@ function countMembers(members) {
   return {
     active: members.length,
     ready: countWhere((member) => !hasIssue(member)),
-    available: countWhere(({ availability }) => AVAILABLE_STATES.includes(availability)),
+    available: countWhere(({ availability }) => availability === 'available'),
     assigned: countWhere(({ availability }) => availability === 'assigned'),
     ...Object.fromEntries(
       ISSUE_TYPES.map((type) => [type, countWhere((member) => hasIssue(member, type))]),
