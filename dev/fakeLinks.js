@@ -3,15 +3,16 @@ export function createFakeLinks() {
   const listeners = new Set();
   const requests = [];
   const recordRequest =
-    (action) =>
+    (action, result) =>
     async (...parameters) => {
       requests.push({ action, parameters });
+      return result;
     };
 
   return {
     requests,
     callPhone: recordRequest('callPhone'),
-    composeSms: recordRequest('composeSms'),
+    composeSms: recordRequest('composeSms', 'sent'),
     openMaps: recordRequest('openMaps'),
     openSettings: recordRequest('openSettings'),
     shareText: recordRequest('shareText'),

@@ -9,7 +9,7 @@ export function useLinks() {
 
   return {
     callPhone: (phone) => reportFailure(links.callPhone(phone)),
-    composeSms: (phones, message) => reportFailure(links.composeSms(phones, message)),
+    composeSms: (phone, message) => reportFailure(links.composeSms(phone, message)),
     openMaps: (location) => reportFailure(links.openMaps(location)),
     openSettings: () => reportFailure(links.openSettings()),
     shareText: (message) => reportFailure(links.shareText(message)),

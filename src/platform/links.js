@@ -13,10 +13,14 @@ function buildMapsUrl({ lat, lng, label }) {
 
 export const links = {
   callPhone: (phone) => Linking.openURL(`tel:${toDialableNumber(phone)}`),
-  composeSms: (phones, message) => sendSMSAsync(phones.map(toDialableNumber), message),
   openMaps: (location) => Linking.openURL(buildMapsUrl(location)),
   openSettings: () => Linking.openSettings(),
   shareText: (message) => Share.share({ message }),
+
+  /** Resolves to 'sent' or 'cancelled' on iOS, and to 'unknown' on Android. */
+  async composeSms(phone, message) {
+    return (await sendSMSAsync(toDialableNumber(phone), message)).result;
+  },
 
   /** Calls `listener(url)` for the link that launched the app and for each later one. */
   subscribe(listener) {

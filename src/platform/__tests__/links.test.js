@@ -2,7 +2,7 @@ import { sendSMSAsync } from 'expo-sms';
 import { Linking, Platform } from 'react-native';
 import { links } from '../links';
 
-jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn() }));
+jest.mock('expo-sms', () => ({ sendSMSAsync: jest.fn(async () => ({ result: 'cancelled' })) }));
 
 it('dials a number without its punctuation', async () => {
   await links.callPhone('+1 (541) 555-0142');
@@ -10,10 +10,14 @@ it('dials a number without its punctuation', async () => {
   expect(Linking.openURL).toHaveBeenLastCalledWith('tel:+15415550142');
 });
 
-it('opens one text message to every number', async () => {
-  await links.composeSms(['541-555-0142', '541-555-0143'], 'Open Handline');
+it('opens a text message to a number without its punctuation', async () => {
+  await links.composeSms('541-555-0142', 'Open Handline');
 
-  expect(sendSMSAsync).toHaveBeenCalledWith(['5415550142', '5415550143'], 'Open Handline');
+  expect(sendSMSAsync).toHaveBeenCalledWith('5415550142', 'Open Handline');
+});
+
+it('returns the result of a text message', async () => {
+  expect(await links.composeSms('541-555-0142', 'Open Handline')).toBe('cancelled');
 });
 
 it('encodes the label in the maps URL', async () => {

@@ -148,7 +148,7 @@ describe('live view', () => {
     expect(platform.links.requests).toEqual([
       {
         action: 'composeSms',
-        parameters: [['541-555-0101'], expect.stringContaining('Cedar Butte Fire')],
+        parameters: ['541-555-0101', expect.stringContaining('Cedar Butte Fire')],
       },
     ]);
   });

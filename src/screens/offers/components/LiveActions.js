@@ -2,26 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../../components';
 import { SCREENS } from '../../../constants/screens';
-import { useLinks } from '../../../hooks/useLinks';
-import { useAccount } from '../../../queries/accountQueries';
 import { isUnseen } from '../memberOffers';
-
-function TextUnseenButton({ opportunity, phones }) {
-  const { t } = useTranslation('offers');
-  const { composeSms } = useLinks();
-  const company = useAccount().companies.find(({ id }) => id === opportunity.companyId);
-  const message = t('live.sms', { companyName: company?.name, title: opportunity.title });
-
-  return (
-    <Button
-      variant="secondary"
-      icon="chatbubble-outline"
-      label={t('live.textUnseen', { count: phones.length })}
-      flex={1}
-      onPress={() => composeSms(phones, message)}
-    />
-  );
-}
+import { TextUnseenButton } from './TextUnseenButton';
 
 /** The footer of the live view. Without `onSendMore`, filling is over and the crew comes next. */
 export function LiveActions({ opportunity, offers, onSendMore }) {

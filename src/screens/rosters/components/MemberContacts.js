@@ -21,7 +21,7 @@ export function MemberContacts({ member }) {
                 icon="chatbubble-outline"
                 color="accent"
                 label={t('member.text', { name })}
-                onPress={() => composeSms([phone], '')}
+                onPress={() => composeSms(phone, '')}
               />
               <IconButton
                 isOutlined
