@@ -1,5 +1,4 @@
 import { differenceInMinutes, format, parseISO } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 import { countDaysBetween, splitTimestamp, toDateString } from './dates';
@@ -19,6 +18,17 @@ const PATTERNS = {
   },
   es: { locale: es, full: 'd MMM yyyy', short: 'd MMM', weekday: 'EEE d MMM', month: 'MMMM yyyy' },
 };
+
+const timeFormatByZone = new Map();
+
+// date-fns-tz reads the zone name from formatToParts, which Hermes on iOS cuts from GMT+10 to GMT.
+function getTimeFormat(timeZone) {
+  if (!timeFormatByZone.has(timeZone)) {
+    const options = { hour: 'numeric', minute: '2-digit', timeZoneName: 'short', timeZone };
+    timeFormatByZone.set(timeZone, new Intl.DateTimeFormat('en-US', options));
+  }
+  return timeFormatByZone.get(timeZone);
+}
 
 export function createDateFormatters(language, t) {
   const { locale, ...patterns } = PATTERNS[language];
@@ -53,7 +63,12 @@ export function createDateFormatters(language, t) {
 
   /** '11:00 PM PDT' */
   function formatTime(timestamp, timeZone) {
-    return preventWrapping(formatInTimeZone(timestamp, timeZone, 'h:mm a zzz', { locale: enUS }));
+    return preventWrapping(getTimeFormat(timeZone).format(new Date(timestamp)));
+  }
+
+  /** 'PDT' */
+  function formatTimeZone(timestamp, timeZone) {
+    return formatTime(timestamp, timeZone).split(/\s/).at(-1);
   }
 
   /** 'Mon Aug 9, 11:00 PM PDT' */
@@ -104,6 +119,7 @@ export function createDateFormatters(language, t) {
     formatDateRange,
     formatSchedule,
     formatTime,
+    formatTimeZone,
     formatDateTime,
     formatClockTime,
     formatDuration,

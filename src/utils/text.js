@@ -5,7 +5,7 @@ export function joinDetails(...parts) {
 
 /** Replaces each space with a no-break space, so that a value stays on one line with its unit. */
 export function preventWrapping(text) {
-  return text.replaceAll(' ', '\u00A0');
+  return text.replace(/\s/g, '\u00A0');
 }
 
 export function capitalizeText(text) {

@@ -24,6 +24,12 @@ it('shows a time with its zone name, on one line', () => {
   );
 });
 
+it('names a zone without an abbreviation by its offset', () => {
+  expect(createFormatters('en').formatTime('2027-08-10T06:00:00Z', 'Australia/Sydney')).toBe(
+    '4:00\u00A0PM\u00A0GMT+10',
+  );
+});
+
 it.each([
   ['en', `${year}-08-09`, `${year}-08-23`, 'Aug 9 – 23'],
   ['es', `${year}-08-09`, `${year}-08-23`, '9 – 23 ago'],

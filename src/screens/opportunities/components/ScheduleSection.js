@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormField, Section, SelectField } from '../../../components';
@@ -14,13 +13,11 @@ import { DateTimeField } from './DateTimeField';
 /** Location, region and dates. `allowsPastEnd` is for editing, where the end may have passed. */
 export function ScheduleSection({ form: { control, getValues, setValue }, allowsPastEnd }) {
   const { t } = useTranslation('opportunities');
-  const { formatRegion } = useFormat();
+  const { formatRegion, formatTimeZone } = useFormat();
   const [location, startsAt] = useWatch({ control, name: ['location', 'startsAt'] });
   const { data: timeZone } = useTimeZone(location);
   const zoneName =
-    timeZone &&
-    startsAt.date &&
-    formatInTimeZone(joinTimestamp(startsAt, timeZone), timeZone, 'zzz');
+    timeZone && startsAt.date && formatTimeZone(joinTimestamp(startsAt, timeZone), timeZone);
 
   function moveEndToStart({ target: { value: start } }) {
     const end = getValues('endsAt');
