@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { useIsFocused } from '@react-navigation/native';
 import { createContext, useContext, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -12,6 +12,7 @@ import { useStyles } from '../hooks/useStyles';
 import { changeOpenSheetCount } from '../store/overlayStore';
 import { IconButton } from './IconButton';
 import { Row } from './Layout';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const ENTRANCE_DURATION_MS = 180;
@@ -68,9 +69,7 @@ function SheetPanel({ title, onClose, header, footer, isTall, isScrollable = tru
         </Row>
         {header ? <View style={styles.content}>{header}</View> : null}
         {isScrollable ? (
-          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-            {children}
-          </ScrollView>
+          <SheetScrollView contentContainerStyle={styles.content}>{children}</SheetScrollView>
         ) : (
           <View style={styles.fill}>{children}</View>
         )}
