@@ -25,6 +25,11 @@ export const opportunityKeys = {
   timeZone: (location) => ['timeZone', location?.lat, location?.lng],
 };
 
+/** Radius and sort need a `point` to measure from. */
+function buildBoardParams({ radiusKm, sort, ...filters }, point) {
+  return point ? { ...filters, ...point, radiusKm, sort } : filters;
+}
+
 /**
  * Lists open opportunities. `filters` are query parameters of GET /opportunities. The key holds
  * only the source of `origin` (see useOrigin), so the cached list survives a move.
@@ -35,9 +40,10 @@ export function useOpportunityBoard(filters, origin = {}) {
   const deviceState = useQueryClient().getQueryState(opportunityKeys.board(filters, 'device'));
   return useApiList({
     queryKey: opportunityKeys.board(filters, origin.source),
-    fetchPage: (cursor) => listOpportunities({ ...filters, ...origin.point, cursor }),
+    fetchPage: (cursor) =>
+      listOpportunities({ ...buildBoardParams(filters, origin.point), cursor }),
     enabled: !origin.isPending,
-    initialData: origin.source === 'homeBase' ? deviceState?.data : undefined,
+    initialData: deviceState?.data,
     initialDataUpdatedAt: deviceState?.dataUpdatedAt,
     placeholderData: isSearch ? keepPreviousData : undefined,
     meta: { isTransient: isSearch },

@@ -14,13 +14,3 @@ export const DEFAULT_FILTERS = {
   radiusKm: DEFAULT_RADIUS_KM,
   sort: 'soonest',
 };
-
-/** Returns the query parameters. Radius and sort need an origin to measure from. */
-export function buildBoardParams({ kind, region, radiusKm, sort }, searchText, hasOrigin) {
-  return {
-    kind,
-    region,
-    search: searchText.trim() || undefined,
-    ...(hasOrigin && { radiusKm, sort }),
-  };
-}

@@ -63,6 +63,19 @@ describe('origin of the board', () => {
     expect(screen.getByText('Type 6 engine crew', { hidden: true })).toBeOnTheScreen();
   });
 
+  it('can be lost offline without losing the cached list', async () => {
+    const { platform, queryClient } = await renderBoard({
+      location: { permission: 'granted', position },
+    });
+    await act(() => useConnectionStore.setState({ hasNetwork: false }));
+
+    platform.location.position = null;
+    await act(() => queryClient.resetQueries({ queryKey: originKeys.position }));
+
+    await waitFor(() => expect(screen.queryByRole('button', { name: /^Distance/ })).toBeNull());
+    expect(screen.getByText('Type 6 engine crew')).toBeOnTheScreen();
+  });
+
   it('is not requested from the system when the tab opens', async () => {
     const requestPermission = jest.fn();
 

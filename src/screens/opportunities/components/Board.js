@@ -12,7 +12,7 @@ import { useOpportunityBoard } from '../../../queries/opportunityQueries';
 import { AssignmentBanner } from '../../assignments/components/AssignmentBanner';
 import { useOrigin } from '../../location/hooks/useOrigin';
 import { PendingOfferBanner } from '../../offers/components/PendingOfferBanner';
-import { buildBoardParams, DEFAULT_FILTERS, UNLIMITED_RADIUS_KM } from '../boardFilters';
+import { DEFAULT_FILTERS, UNLIMITED_RADIUS_KM } from '../boardFilters';
 import { BoardEmptyState } from './BoardEmptyState';
 import { BoardFilters } from './BoardFilters';
 import { BoardMap } from './BoardMap';
@@ -31,7 +31,7 @@ export function Board({ eyebrow, scopeControl }) {
 
   const origin = useOrigin();
   const hasOrigin = origin.source !== 'none';
-  const params = buildBoardParams(filters, useDebouncedValue(searchText), hasOrigin);
+  const params = { ...filters, search: useDebouncedValue(searchText).trim() || undefined };
   const query = useOpportunityBoard(params, origin);
   // The loading, error and empty states belong to the list.
   const showsMap = isMapSelected && query.data?.items.length > 0;
@@ -80,6 +80,7 @@ export function Board({ eyebrow, scopeControl }) {
           empty={
             <BoardEmptyState
               params={params}
+              hasOrigin={hasOrigin}
               onClearFilters={clearFilters}
               onRemoveRadius={() => setFilters({ ...filters, radiusKm: UNLIMITED_RADIUS_KM })}
             />

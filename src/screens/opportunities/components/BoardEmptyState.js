@@ -7,13 +7,13 @@ import { useAccount } from '../../../queries/accountQueries';
 import { UNLIMITED_RADIUS_KM } from '../boardFilters';
 
 /** Tells "no matches", "nothing nearby" and "nothing yet" apart by the request's `params`. */
-export function BoardEmptyState({ params, onClearFilters, onRemoveRadius }) {
+export function BoardEmptyState({ params, hasOrigin, onClearFilters, onRemoveRadius }) {
   const { t } = useTranslation('opportunities');
   const navigation = useNavigation();
   const { formatDistance } = useFormat();
   const { isWorker } = useAccount();
-  const { search, kind, region, radiusKm = UNLIMITED_RADIUS_KM } = params;
-  const hasRadius = radiusKm !== UNLIMITED_RADIUS_KM;
+  const { search, kind, region, radiusKm } = params;
+  const hasRadius = hasOrigin && radiusKm !== UNLIMITED_RADIUS_KM;
   const radiusActions = hasRadius
     ? [{ label: t('board.searchEverywhere'), onPress: onRemoveRadius }]
     : [];
