@@ -42,7 +42,11 @@ export const readiness = {
       companyTitle: 'First steps',
       position: { title: 'Add your position', hint: 'Such as FFT2. Offers go out by position.' },
       redCard: { title: 'Add your red card', hint: 'Most callouts need a current one.' },
-      roster: { title: 'Join a roster', hint: 'Companies only call out their own members.' },
+      roster: {
+        title: 'Join a roster',
+        hint: 'Companies only call out their own members.',
+        pendingHint: 'Your request is waiting for the company.',
+      },
       availability: {
         title: 'Mark your availability',
         hint: 'Use the calendar on this tab. Available people are asked first.',
@@ -120,6 +124,7 @@ export const readiness = {
       roster: {
         title: 'Únete a una plantilla',
         hint: 'Las empresas solo convocan a sus miembros.',
+        pendingHint: 'Tu solicitud espera la respuesta de la empresa.',
       },
       availability: {
         title: 'Marca tu disponibilidad',

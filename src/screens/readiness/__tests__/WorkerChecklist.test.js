@@ -30,6 +30,12 @@ describe('WorkerChecklist', () => {
     expect(await screen.findByText('Add your red card')).toBeOnTheScreen();
   });
 
+  it('says that a join request is waiting', async () => {
+    await renderChecklist({ roster: false }, { hasJoinRequest: true });
+
+    expect(await screen.findByText('Your request is waiting for the company.')).toBeOnTheScreen();
+  });
+
   it('expands to all steps', async () => {
     await renderChecklist({ position: false, roster: false });
 

@@ -16,7 +16,7 @@ import {
 import { SPACING } from '../../../constants/tokens';
 import { setPreferences, usePreferenceStore } from '../../../store/preferenceStore';
 
-function ChecklistStep({ step: { code, isDone }, action: { icon, onPress } }) {
+function ChecklistStep({ step: { code, isDone }, action: { icon, hint, onPress } }) {
   const { t } = useTranslation('readiness');
   if (isDone) {
     return (
@@ -33,7 +33,7 @@ function ChecklistStep({ step: { code, isDone }, action: { icon, onPress } }) {
     <ListRow
       leading={<IconTile icon={icon} />}
       title={t(`checklist.${code}.title`)}
-      subtitle={t(`checklist.${code}.hint`)}
+      subtitle={hint ?? t(`checklist.${code}.hint`)}
       onPress={onPress}
     />
   );
@@ -42,7 +42,8 @@ function ChecklistStep({ step: { code, isDone }, action: { icon, onPress } }) {
 /**
  * Shows the next step and expands to all of them. It renders nothing once every step is done,
  * or once it was hidden for `ownerId`, the user or company that it belongs to.
- * @param {{ actions: Record<string, { icon: string, onPress?: () => void }> }} props By step code.
+ * @param {{ actions: Record<string, { icon: string, hint?: string, onPress?: () => void }> }} props
+ *   By step code.
  */
 export function Checklist({ ownerId, title, steps = [], actions }) {
   const { t } = useTranslation('readiness');

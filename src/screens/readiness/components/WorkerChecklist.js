@@ -22,7 +22,9 @@ export function WorkerChecklist({ hasJoinRequest }) {
       icon: 'card-outline',
       onPress: () => navigate(SCREENS.CERTIFICATION_EDIT, { code: 'RED-CARD' }),
     },
-    roster: { icon: 'people-outline', onPress: () => navigate(SCREENS.JOIN_ROSTER, {}) },
+    roster: hasJoinRequest
+      ? { icon: 'hourglass-outline', hint: t('checklist.roster.pendingHint') }
+      : { icon: 'people-outline', onPress: () => navigate(SCREENS.JOIN_ROSTER, {}) },
     availability: { icon: 'calendar-outline' },
     alerts: {
       icon: 'notifications-outline',
