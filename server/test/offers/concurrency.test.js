@@ -1,10 +1,9 @@
 import { countBy } from 'lodash-es';
 import { describe, expect, it } from 'vitest';
-import { setUpOffers } from './setUpOffers.js';
+import { acceptOffer, setUpOffers } from './setUpOffers.js';
 
 const { server, createCallout, createMembership, createUnsentCallout } = setUpOffers();
 
-const accept = (member, offer) => member.api.post(`/offers/${offer.id}/accept`);
 const countOutcomes = (responses) =>
   countBy(responses, ({ body }) => body.error?.message ?? body.status);
 
@@ -27,7 +26,7 @@ describe('simultaneous requests', () => {
     const callout = await createCallout({ memberCount: 50, positionsNeeded: 20 });
 
     const responses = await Promise.all(
-      callout.members.map((member, index) => accept(member, callout.offers[index])),
+      callout.members.map((member, index) => acceptOffer(member, callout.offers[index])),
     );
 
     expect(countOutcomes(responses)).toEqual({ accepted: 20, 'Position already filled.': 30 });
@@ -37,7 +36,9 @@ describe('simultaneous requests', () => {
   it('counts a repeated accept once', async () => {
     const callout = await createCallout({ positionsNeeded: 2 });
 
-    const responses = await Promise.all([1, 2, 3].map(() => accept(callout.member, callout.offer)));
+    const responses = await Promise.all(
+      [1, 2, 3].map(() => acceptOffer(callout.member, callout.offer)),
+    );
 
     expect(countOutcomes(responses)).toEqual({ accepted: 3 });
     expect(await listAcceptedUserIds(callout)).toHaveLength(1);
@@ -58,7 +59,7 @@ describe('simultaneous requests', () => {
     );
     const responses = await Promise.all(
       members.flatMap((member, index) =>
-        sendResponses.map(({ body }) => accept(member, body.items[index])),
+        sendResponses.map(({ body }) => acceptOffer(member, body.items[index])),
       ),
     );
 

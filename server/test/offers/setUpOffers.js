@@ -55,3 +55,8 @@ export function setUpOffers() {
     getOpportunityRow: (opportunity) => getRow('opportunities', opportunity),
   };
 }
+
+export const acceptOffer = (member, offer) => member.api.post(`/offers/${offer.id}/accept`);
+export const declineOffer = (member, offer) => member.api.post(`/offers/${offer.id}/decline`);
+export const withdrawOffer = (member, offer, body) =>
+  member.api.post(`/offers/${offer.id}/withdraw`, body);

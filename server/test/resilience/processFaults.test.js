@@ -23,6 +23,20 @@ function listOfferStatuses({ database }, user) {
   return database('offers').where({ userId: user.id }).pluck('status');
 }
 
+/** Starts an accept that stays in flight until `lock` is rolled back. */
+async function startBlockedAccept() {
+  const { context, createOffer, createUrgentJob, startInstance } = await createDeployment();
+  const { opportunity, members } = await createUrgentJob({ memberCount: 1 });
+  const [member] = members;
+  const offer = await createOffer(opportunity, member);
+  const instance = await startInstance();
+  const lock = await lockOpportunity(context, opportunity);
+  // supertest sends a request only once it is awaited or resolved.
+  const response = Promise.resolve(instance.getApi(member).post(`/offers/${offer.id}/accept`));
+  await waitUntilBlocked(context);
+  return { context, instance, member, lock, response };
+}
+
 describe('SIGKILL', () => {
   it('keeps every acknowledged accept and does not overfill', async () => {
     const { createUrgentJob, startInstance } = await createDeployment();
@@ -107,16 +121,7 @@ describe('SIGKILL', () => {
 
 describe('SIGTERM', () => {
   it('finishes a request in flight, then exits with code 0', async () => {
-    const { context, createOffer, createUrgentJob, startInstance } = await createDeployment();
-    const { opportunity, members } = await createUrgentJob({ memberCount: 1 });
-    const offer = await createOffer(opportunity, members[0]);
-    const instance = await startInstance();
-    const lock = await lockOpportunity(context, opportunity);
-    const accept = instance
-      .getApi(members[0])
-      .post(`/offers/${offer.id}/accept`)
-      .then(({ body }) => body.status);
-    await waitUntilBlocked(context);
+    const { instance, lock, response } = await startBlockedAccept();
 
     const exitCode = instance.stop('SIGTERM');
     await expect
@@ -124,7 +129,7 @@ describe('SIGTERM', () => {
       .toBe('refused');
     await lock.rollback();
 
-    expect([await accept, await exitCode]).toEqual(['accepted', 0]);
+    expect([(await response).body.status, await exitCode]).toEqual(['accepted', 0]);
   });
 });
 
@@ -146,22 +151,13 @@ describe('terminated database connections', () => {
   }
 
   it('return 503 for the request in flight and write nothing', async () => {
-    const { context, createOffer, createUrgentJob, startInstance } = await createDeployment();
-    const { opportunity, members } = await createUrgentJob({ memberCount: 1 });
-    const offer = await createOffer(opportunity, members[0]);
-    const instance = await startInstance();
-    const lock = await lockOpportunity(context, opportunity);
-    const accept = instance
-      .getApi(members[0])
-      .post(`/offers/${offer.id}/accept`)
-      .then(({ status }) => status);
-    await waitUntilBlocked(context);
+    const { context, member, lock, response } = await startBlockedAccept();
 
     await terminateOtherConnections(lock);
     await lock.rollback();
 
-    expect(await accept).toBe(503);
-    await expect.poll(() => listOfferStatuses(context, members[0]), POLL_OPTIONS).toEqual(['sent']);
+    expect((await response).status).toBe(503);
+    await expect.poll(() => listOfferStatuses(context, member), POLL_OPTIONS).toEqual(['sent']);
   });
 
   it('do not stop live delivery', async () => {

@@ -1,10 +1,9 @@
 import { addDays } from 'date-fns';
 import { describe, expect, it } from 'vitest';
-import { setUpOffers } from './setUpOffers.js';
+import { acceptOffer, setUpOffers } from './setUpOffers.js';
 
 const {
   server,
-  advanceClock,
   countBackfillJobs,
   createCallout,
   createCertification,
@@ -18,15 +17,11 @@ const {
   runJob,
 } = setUpOffers();
 
-const accept = (member, offer) => member.api.post(`/offers/${offer.id}/accept`);
-const decline = (member, offer) => member.api.post(`/offers/${offer.id}/decline`);
-const withdraw = (member, offer, body) => member.api.post(`/offers/${offer.id}/withdraw`, body);
-
 describe('POST /offers/:id/accept', () => {
   it('returns the accepted offer', async () => {
     const { member, offer } = await createCallout();
 
-    const { body } = await accept(member, offer).expect(200);
+    const { body } = await acceptOffer(member, offer).expect(200);
 
     expect(body).toMatchObject({
       id: offer.id,
@@ -37,9 +32,9 @@ describe('POST /offers/:id/accept', () => {
 
   it('returns the same offer when repeated', async () => {
     const { member, offer } = await createCallout();
-    const first = await accept(member, offer);
+    const first = await acceptOffer(member, offer);
 
-    const second = await accept(member, offer).expect(200);
+    const second = await acceptOffer(member, offer).expect(200);
 
     expect(second.body).toEqual(first.body);
   });
@@ -47,7 +42,7 @@ describe('POST /offers/:id/accept', () => {
   it('returns 409 after the worker declined', async () => {
     const { member, offer } = await createCallout({ offer: { status: 'declined' } });
 
-    expect((await accept(member, offer).expect(409)).body.error.code).toBe('offer_declined');
+    expect((await acceptOffer(member, offer).expect(409)).body.error.code).toBe('offer_declined');
   });
 
   it('returns 409 when the membership is no longer active', async () => {
@@ -55,14 +50,18 @@ describe('POST /offers/:id/accept', () => {
     const { database } = server.context;
     await database('memberships').where({ userId: member.id }).update({ status: 'removed' });
 
-    expect((await accept(member, offer).expect(409)).body.error.code).toBe('no_longer_eligible');
+    expect((await acceptOffer(member, offer).expect(409)).body.error.code).toBe(
+      'no_longer_eligible',
+    );
   });
 
   it('returns 409 when a required certification no longer covers the dates', async () => {
     const { member, offer } = await createCallout({ requiredCerts: ['FFT2'] });
     await createCertification(member, 'FFT2', { expiresOn: '2021-01-01' });
 
-    expect((await accept(member, offer).expect(409)).body.error.code).toBe('no_longer_eligible');
+    expect((await acceptOffer(member, offer).expect(409)).body.error.code).toBe(
+      'no_longer_eligible',
+    );
   });
 
   it('succeeds on a date that the worker has since marked unavailable', async () => {
@@ -70,7 +69,7 @@ describe('POST /offers/:id/accept', () => {
     const date = addDays(new Date(), 5);
     await insertRow('availability', { userId: member.id, date, state: 'unavailable' });
 
-    expect((await accept(member, offer)).status).toBe(200);
+    expect((await acceptOffer(member, offer)).status).toBe(200);
   });
 
   it.each(['accept', 'decline', 'withdraw', 'seen'])(
@@ -88,14 +87,14 @@ describe('POST /offers/:id/accept', () => {
 describe('filling', () => {
   async function createFilledCallout() {
     const callout = await createCallout({ memberCount: 2 });
-    await accept(callout.member, callout.offer).expect(200);
+    await acceptOffer(callout.member, callout.offer).expect(200);
     return callout;
   }
 
   it('keeps the opportunity open below positionsNeeded', async () => {
     const { opportunity, member, offer } = await createCallout({ positionsNeeded: 2 });
 
-    await accept(member, offer);
+    await acceptOffer(member, offer);
 
     expect((await getOpportunityRow(opportunity)).status).toBe('open');
   });
@@ -118,7 +117,7 @@ describe('filling', () => {
   it('refuses a later accept', async () => {
     const { members, offers } = await createFilledCallout();
 
-    const { body } = await accept(members[1], offers[1]).expect(409);
+    const { body } = await acceptOffer(members[1], offers[1]).expect(409);
 
     expect(body.error).toEqual({ code: 'position_filled', message: 'Position already filled.' });
   });
@@ -148,7 +147,7 @@ describe('filling', () => {
     const firefighter = await createMember(company);
     const firefighterOffer = await createOffer(opportunity, firefighter, { positionCode: 'FFT2' });
 
-    await accept(member, offers[0]).expect(200);
+    await acceptOffer(member, offers[0]).expect(200);
 
     expect((await getOfferRow(offers[1])).status).toBe('cancelled');
     expect((await getOfferRow(firefighterOffer)).status).toBe('sent');
@@ -161,7 +160,7 @@ describe('overlap across companies', () => {
     const { member, offer } = await createCallout();
     const competing = await createCompetingOffer(member);
 
-    await accept(member, offer);
+    await acceptOffer(member, offer);
 
     expect(await getOfferRow(competing.offer)).toMatchObject({
       status: 'cancelled',
@@ -173,7 +172,7 @@ describe('overlap across companies', () => {
     const { member, offer } = await createCallout();
     const competing = await createCompetingOffer(member, { backfill: true });
 
-    await accept(member, offer);
+    await acceptOffer(member, offer);
 
     expect(await countBackfillJobs(competing.opportunity)).toBe(1);
   });
@@ -183,16 +182,18 @@ describe('overlap across companies', () => {
     const terms = { startsAt: offer.endsAt, endsAt: addDays(offer.endsAt, 1) };
     const competing = await createCompetingOffer(member, terms);
 
-    await accept(member, offer);
+    await acceptOffer(member, offer);
 
-    expect((await accept(member, competing.offer)).status).toBe(200);
+    expect((await acceptOffer(member, competing.offer)).status).toBe(200);
   });
 
   it('returns 409 when an accepted offer overlaps', async () => {
     const { member, offer } = await createCallout();
     await createCompetingOffer(member, {}, { status: 'accepted' });
 
-    expect((await accept(member, offer).expect(409)).body.error.code).toBe('committed_elsewhere');
+    expect((await acceptOffer(member, offer).expect(409)).body.error.code).toBe(
+      'committed_elsewhere',
+    );
   });
 
   it('is refused by the database itself', async () => {
@@ -210,133 +211,5 @@ describe('overlap across companies', () => {
     await runJob('cancelConflictingOffers');
 
     expect((await getOfferRow(offer)).cancelReason).toBe('committed_elsewhere');
-  });
-});
-
-describe('expiry', () => {
-  it('reads as expired before any job has run', async () => {
-    const { member, offer } = await createCallout();
-
-    advanceClock({ minutes: 121 });
-
-    expect((await member.api.get(`/offers/${offer.id}`)).body.status).toBe('expired');
-  });
-
-  it('refuses an accept before any job has run', async () => {
-    const { member, offer } = await createCallout();
-
-    advanceClock({ minutes: 121 });
-
-    expect((await accept(member, offer).expect(409)).body.error.code).toBe('offer_expired');
-  });
-
-  it.each([
-    [119, 'sent'],
-    [121, 'expired'],
-  ])('is stored by the sweep after %i minutes as %s', async (minutes, expectedStatus) => {
-    const { offer } = await createCallout();
-    advanceClock({ minutes });
-
-    await runJob('expireOffers');
-
-    expect((await getOfferRow(offer)).status).toBe(expectedStatus);
-  });
-
-  it('queues one backfill per opportunity', async () => {
-    const { opportunity } = await createCallout({ memberCount: 2, backfill: true });
-    advanceClock({ minutes: 121 });
-
-    await runJob('expireOffers');
-    await runJob('expireOffers');
-
-    expect(await countBackfillJobs(opportunity)).toBe(1);
-  });
-});
-
-describe('POST /offers/:id/decline', () => {
-  it('returns the declined offer, also when repeated', async () => {
-    const { member, offer } = await createCallout();
-    await decline(member, offer).expect(200);
-
-    expect((await decline(member, offer).expect(200)).body.status).toBe('declined');
-  });
-
-  it('returns 409 for an accepted offer', async () => {
-    const { member, offer } = await createCallout({ offer: { status: 'accepted' } });
-
-    expect((await decline(member, offer).expect(409)).body.error.code).toBe('offer_accepted');
-  });
-
-  it.each([
-    [true, 1],
-    [false, 0],
-  ])('with backfill %s queues %i jobs', async (backfill, expectedCount) => {
-    const { opportunity, member, offer } = await createCallout({ backfill });
-
-    await decline(member, offer);
-
-    expect(await countBackfillJobs(opportunity)).toBe(expectedCount);
-  });
-});
-
-describe('POST /offers/:id/withdraw', () => {
-  const filled = { status: 'filled', offer: { status: 'accepted' } };
-
-  it('cancels the offer with the reason', async () => {
-    const { member, offer } = await createCallout(filled);
-
-    const { body } = await withdraw(member, offer, { reason: 'Truck broke down' }).expect(200);
-
-    expect(body).toMatchObject({
-      status: 'cancelled',
-      cancelReason: 'withdrawn',
-      withdrawalNote: 'Truck broke down',
-    });
-  });
-
-  it('reopens a filled opportunity', async () => {
-    const { opportunity, member, offer } = await createCallout(filled);
-
-    await withdraw(member, offer);
-
-    expect((await getOpportunityRow(opportunity)).status).toBe('open');
-  });
-
-  it('notifies the admin once when repeated', async () => {
-    const { admin, member, offer } = await createCallout(filled);
-
-    await withdraw(member, offer).expect(200);
-    await withdraw(member, offer).expect(200);
-
-    expect(await listNotificationEvents(admin)).toEqual(['offerWithdrawn']);
-  });
-
-  it('queues a backfill', async () => {
-    const { opportunity, member, offer } = await createCallout({ ...filled, backfill: true });
-
-    await withdraw(member, offer);
-
-    expect(await countBackfillJobs(opportunity)).toBe(1);
-  });
-
-  it('returns 409 for an offer that was not accepted', async () => {
-    const { member, offer } = await createCallout();
-
-    expect((await withdraw(member, offer).expect(409)).body.error.code).toBe('offer_sent');
-  });
-
-  it('returns 409 after check-in', async () => {
-    const checkedIn = { status: 'accepted', checkedInAt: new Date() };
-    const { member, offer } = await createCallout({ offer: checkedIn });
-
-    expect((await withdraw(member, offer).expect(409)).body.error.code).toBe('assignment_started');
-  });
-
-  it('returns 409 after the assignment ended', async () => {
-    const { member, offer } = await createCallout(filled);
-
-    advanceClock({ days: 16 });
-
-    expect((await withdraw(member, offer)).status).toBe(409);
   });
 });
