@@ -111,6 +111,15 @@ describe('search', () => {
     expect(await listTitles({ search })).toEqual(['S-212 chainsaw']);
   });
 
+  it('matches a word of two letters only at the start of a word', async () => {
+    await createOpportunities(
+      { title: 'Engine crew', locationLabel: 'Bend, OR', description: '' },
+      { title: 'Forest crew', locationLabel: 'Boise, ID', description: '' },
+    );
+
+    expect(await listTitles({ search: 'OR' })).toEqual(['Engine crew']);
+  });
+
   it('matches the company name', async () => {
     await createOpportunities({ title: 'Other' });
     await createOpportunity(await createCompany({ name: 'Cascade Wildland' }), { title: 'Match' });

@@ -27,6 +27,12 @@ describe('GET /users', () => {
     expect(await searchUserIds('whiteh ada')).toEqual([user.id]);
   });
 
+  it('matches a first name of two letters', async () => {
+    const user = await createUser({ displayName: 'Xu Tran' });
+
+    expect(await searchUserIds('xu')).toEqual([user.id]);
+  });
+
   it('matches a whole email address in any case', async () => {
     const user = await createUser({ email: 'tom.becker@example.com' });
 

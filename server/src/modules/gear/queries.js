@@ -1,4 +1,4 @@
-import { buildContainsPattern } from '../../database/buildContainsPattern.js';
+import { buildContainsPattern } from '../../database/searchPatterns.js';
 import { fetchPage } from '../../database/fetchPage.js';
 import { createNotFoundError } from '../../http/ApiError.js';
 import { requireCompanyAdmin } from '../companies/access.js';

@@ -1,5 +1,5 @@
 import { groupBy, omit, sortBy } from 'lodash-es';
-import { buildContainsPattern } from '../../database/buildContainsPattern.js';
+import { buildContainsPattern } from '../../database/searchPatterns.js';
 import { fetchPage } from '../../database/fetchPage.js';
 import { getCalendar } from '../availability/calendar.js';
 import { summarizeAvailability } from '../availability/summarizeAvailability.js';

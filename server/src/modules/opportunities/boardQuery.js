@@ -1,4 +1,4 @@
-import { buildContainsPattern } from '../../database/buildContainsPattern.js';
+import { buildWordCondition } from '../../database/searchPatterns.js';
 import { DISTANCE_KM_SQL, calculateBoundingBox } from './distance.js';
 
 const MAX_SEARCH_WORD_COUNT = 6;
@@ -14,11 +14,11 @@ const SORT_VALUE_SQL = {
 function buildSearchFilters(search = '') {
   const words = search.match(/\S+/g) ?? [];
   return words.slice(0, MAX_SEARCH_WORD_COUNT).map((word, index) => {
-    const patternSql = `normalize_search_text(:pattern${index})`;
+    const text = buildWordCondition('search_text', word, `text${index}`);
+    const name = buildWordCondition('normalize_search_text(name)', word, `name${index}`);
     return {
-      sql: `(search_text like ${patternSql} or company_id = any(array(
-        select id from companies where normalize_search_text(name) like ${patternSql})))`,
-      bindings: { [`pattern${index}`]: buildContainsPattern(word) },
+      sql: `(${text.sql} or company_id = any(array(select id from companies where ${name.sql})))`,
+      bindings: { ...text.bindings, ...name.bindings },
     };
   });
 }

@@ -1,14 +1,15 @@
 import { z } from 'zod';
-import { buildContainsPattern } from '../../database/buildContainsPattern.js';
+import { buildWordCondition } from '../../database/searchPatterns.js';
 import { fetchPage } from '../../database/fetchPage.js';
 import { createPageQuerySchema, createTextSchema } from '../../http/schemas.js';
 import { userSummarySchema } from './summary.js';
 
+export const MIN_USER_SEARCH_LENGTH = 2;
 const MAX_SEARCH_WORD_COUNT = 8;
 
 export const userSearchQuerySchema = createPageQuerySchema(z.string(), { defaultLimit: 20 }).extend(
   {
-    search: createTextSchema(2, 254),
+    search: createTextSchema(MIN_USER_SEARCH_LENGTH, 254),
   },
 );
 
@@ -25,7 +26,8 @@ function selectMatches(database, search) {
   if (search.includes('@')) return query.where({ email: search });
 
   for (const word of search.split(/\s+/, MAX_SEARCH_WORD_COUNT)) {
-    query.whereRaw('search_name like normalize_search_text(?)', [buildContainsPattern(word)]);
+    const { sql, bindings } = buildWordCondition('search_name', word);
+    query.whereRaw(sql, bindings);
   }
   return query;
 }
