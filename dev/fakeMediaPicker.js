@@ -1,4 +1,4 @@
-import { MAX_PHOTO_EDGE } from '../src/constants/uploadLimits';
+import { MAX_PHOTO_EDGE } from '../src/constants/generated/limits';
 import { getAssetKind } from '../src/utils/getAssetKind';
 import { readBlob } from './fakeFileTransfer';
 

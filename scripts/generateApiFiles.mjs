@@ -1,6 +1,8 @@
-// Writes the app's API types, form rules and catalog from the server's definitions.
+// Writes the app's API types, form rules, limits and catalog from the server's definitions.
 import { copyFile, readFile, writeFile } from 'node:fs/promises';
 import generateTypes, { astToString } from 'openapi-typescript';
+import { clientLimits } from '../server/scripts/clientLimits.js';
+import { resolveSchema } from '../server/scripts/resolveSchema.js';
 
 const CONSTRAINT_NAMES = ['minLength', 'maxLength', 'minimum', 'maximum', 'format', 'pattern'];
 const FIELD_TYPES = ['string', 'number', 'integer'];
@@ -8,14 +10,9 @@ const FIELD_TYPES = ['string', 'number', 'integer'];
 const resolvePath = (path) => new URL(`../${path}`, import.meta.url);
 const document = JSON.parse(await readFile(resolvePath('server/openapi.json'), 'utf8'));
 
-function resolveSchema(schema) {
-  if (schema.$ref) return document.components.schemas[schema.$ref.split('/').at(-1)];
-  return schema.anyOf ? resolveSchema(schema.anyOf[0]) : schema;
-}
-
 /** Lists `[fieldPath, constraints]` for each constrained field. Array items add no path segment. */
 function listFieldRules(unresolvedSchema, path = []) {
-  const schema = resolveSchema(unresolvedSchema);
+  const schema = resolveSchema(document, unresolvedSchema);
   if (schema.items) return listFieldRules(schema.items, path);
   if (schema.properties) {
     return Object.entries(schema.properties).flatMap(([name, property]) =>
@@ -42,6 +39,12 @@ await writeFile(
 await writeFile(
   resolvePath('src/constants/generated/requestRules.json'),
   JSON.stringify(Object.fromEntries(requestRules), null, 2) + '\n',
+);
+await writeFile(
+  resolvePath('src/constants/generated/limits.js'),
+  Object.entries(clientLimits)
+    .map(([name, value]) => `export const ${name} = ${JSON.stringify(value)};\n`)
+    .join(''),
 );
 await copyFile(
   resolvePath('server/src/modules/catalog/catalog.json'),

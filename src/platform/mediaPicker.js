@@ -8,7 +8,7 @@ import {
   requestMediaLibraryPermissionsAsync,
 } from 'expo-image-picker';
 import { Platform } from 'react-native';
-import { MAX_PHOTO_EDGE } from '../constants/uploadLimits';
+import { MAX_PHOTO_EDGE } from '../constants/generated/limits';
 import { getAssetKind } from '../utils/getAssetKind';
 
 const JPEG_QUALITY = 0.85;

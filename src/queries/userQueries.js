@@ -1,10 +1,9 @@
 import { keepPreviousData } from '@tanstack/react-query';
+import { MIN_USER_SEARCH_LENGTH } from '../constants/generated/limits';
 import { useApiList, useApiQuery } from '../hooks/useApiQuery';
 import { useDebouncedValue } from '../hooks/useDebouncedValue';
 import { getProfile, searchUsers } from '../services/userService';
 import { useSessionStore } from '../store/sessionStore';
-
-const MIN_SEARCH_LENGTH = 2;
 
 export const userKeys = {
   profile: (userId) => ['users', userId],
@@ -23,7 +22,7 @@ export function useUserProfile(userId) {
 /** A list query for the typed `text`, debounced. `isEnabled` is false while it is too short. */
 export function useUserSearch(text) {
   const search = useDebouncedValue(text.trim());
-  const isEnabled = search.length >= MIN_SEARCH_LENGTH;
+  const isEnabled = search.length >= MIN_USER_SEARCH_LENGTH;
   return useApiList({
     queryKey: userKeys.search(search),
     fetchPage: (cursor) => searchUsers(search, cursor),

@@ -1,5 +1,6 @@
 import { cloneDeep, get, set } from 'lodash-es';
 import { expect, it } from 'vitest';
+import { resolveSchema } from '../../scripts/resolveSchema.js';
 import { openApiDocument } from '../support/checkResponse.js';
 import { setUpServer } from '../support/setUpServer.js';
 import { createScenario } from './createScenario.js';
@@ -16,11 +17,6 @@ const INVALID_VALUES_BY_FORMAT = {
   email: ['not-an-address'],
 };
 
-function resolveSchema(schema) {
-  if (schema.$ref) return openApiDocument.components.schemas[schema.$ref.split('/').at(-1)];
-  return schema.anyOf ? resolveSchema(schema.anyOf[0]) : schema;
-}
-
 function listInvalidValues(schema) {
   const [type] = [schema.type].flat();
   if (schema.enum) return ['unlisted'];
@@ -33,7 +29,7 @@ function listInvalidValues(schema) {
 
 /** Lists `{ path, value }` for each field. It descends into the objects that `body` holds. */
 function listBodyMutations(unresolvedSchema, body, path) {
-  const schema = resolveSchema(unresolvedSchema);
+  const schema = resolveSchema(openApiDocument, unresolvedSchema);
   const wrongTypeValue = schema.properties ? 7 : { nested: true };
   const values = path.length > 0 ? [...listInvalidValues(schema), wrongTypeValue] : [];
   const children = schema.items ? { 0: schema.items } : (schema.properties ?? {});
@@ -50,7 +46,7 @@ function listBodyMutations(unresolvedSchema, body, path) {
 function listMutations({ parameters = [], requestBody }, row) {
   const bodySchema = requestBody?.content['application/json']?.schema;
   const parameterMutations = parameters.flatMap(({ name, schema, in: source }) =>
-    listInvalidValues(resolveSchema(schema)).map((value) => ({
+    listInvalidValues(resolveSchema(openApiDocument, schema)).map((value) => ({
       path: [source === 'path' ? 'params' : 'query', name],
       value,
     })),

@@ -3,6 +3,7 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { Button, FormField, Screen, ScrollBody } from '../../components';
+import { MAX_POST_CHARACTER_COUNT } from '../../constants/generated/limits';
 import { TABS } from '../../constants/screens';
 import { useClientRequestId } from '../../hooks/useClientRequestId';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -11,9 +12,6 @@ import { useActiveCompany } from '../../queries/accountQueries';
 import { useCreatePost } from '../../queries/postQueries';
 import { MediaField } from '../media/components/MediaField';
 import { PostAuthorField } from './components/PostAuthorField';
-
-// The server counts grapheme clusters, a limit that OpenAPI's maxLength cannot express.
-const MAX_CHARACTER_COUNT = 2000;
 
 export function PostCreateScreen() {
   const { t } = useTranslation('feed');
@@ -37,8 +35,8 @@ export function PostCreateScreen() {
     const count = countGraphemes(value.trim());
     if (count === 0) return t('create.textRequired');
     return (
-      count <= MAX_CHARACTER_COUNT ||
-      t('create.textTooLong', { count: count - MAX_CHARACTER_COUNT })
+      count <= MAX_POST_CHARACTER_COUNT ||
+      t('create.textTooLong', { count: count - MAX_POST_CHARACTER_COUNT })
     );
   }
 
@@ -70,7 +68,7 @@ export function PostCreateScreen() {
           rules={{ validate: validateText }}
           label={t('create.text')}
           placeholder={t('create.placeholder')}
-          hint={`${characterCount} / ${MAX_CHARACTER_COUNT}`}
+          hint={`${characterCount} / ${MAX_POST_CHARACTER_COUNT}`}
           multiline
         />
         <FormField

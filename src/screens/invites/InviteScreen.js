@@ -2,13 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Screen, SearchField } from '../../components';
+import { MIN_USER_SEARCH_LENGTH } from '../../constants/generated/limits';
 import { SPACING } from '../../constants/tokens';
 import { getFieldLimits } from '../../utils/fieldRules';
 import { EmailInvite } from './components/EmailInvite';
 import { InviteOptions } from './components/InviteOptions';
 import { UserResults } from './components/UserResults';
-
-const MIN_SEARCH_LENGTH = 2;
 
 export function InviteScreen({ route }) {
   const { t } = useTranslation('invites');
@@ -19,7 +18,7 @@ export function InviteScreen({ route }) {
   function renderBody() {
     if (search.includes('@'))
       return <EmailInvite companyId={companyId} email={search} onSent={() => setText('')} />;
-    if (search.length >= MIN_SEARCH_LENGTH)
+    if (search.length >= MIN_USER_SEARCH_LENGTH)
       return <UserResults companyId={companyId} search={search} />;
     return <InviteOptions companyId={companyId} />;
   }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Screen } from '../../components';
+import { MAX_IMPORT_BYTES } from '../../constants/generated/limits';
 import { TABS } from '../../constants/screens';
 import { useOpenTab } from '../../hooks/useOpenTab';
 import { usePlatform } from '../../hooks/usePlatform';
@@ -10,9 +11,6 @@ import { useConfirmImport, usePreviewImport } from '../../queries/rosterQueries'
 import { showErrorToast } from '../../utils/showErrorToast';
 import { ImportPreview } from './components/ImportPreview';
 import { ImportSources } from './components/ImportSources';
-
-// The server's limit; checked here too so that a large file is not uploaded in vain.
-const MAX_FILE_BYTES = 1024 * 1024;
 
 export function RosterImportScreen({ route }) {
   const { t } = useTranslation('invites');
@@ -41,14 +39,14 @@ export function RosterImportScreen({ route }) {
   });
 
   function previewSource(source) {
-    const isTooLarge = source.sizeBytes > MAX_FILE_BYTES;
+    const isTooLarge = source.sizeBytes > MAX_IMPORT_BYTES;
     setErrors(isTooLarge ? { file: t('import.tooLarge') } : {});
     if (!isTooLarge) preview.mutate(source);
   }
 
   async function chooseFile() {
     const file = await mediaPicker
-      .pickSpreadsheet({ maxBytes: MAX_FILE_BYTES })
+      .pickSpreadsheet({ maxBytes: MAX_IMPORT_BYTES })
       .catch(() => showErrorToast({ code: 'picker_failed' }));
     if (file) previewSource(file);
   }

@@ -1,4 +1,4 @@
-import { MAX_UPLOAD_MEGABYTES, MAX_VIDEO_MINUTES } from '../../constants/uploadLimits';
+import { MAX_UPLOAD_MEGABYTES, MAX_VIDEO_MINUTES } from '../../constants/generated/limits';
 import { ApiError } from '../../services/ApiError';
 import { uploadFile, uploadVideoThumbnail } from '../../services/fileService';
 

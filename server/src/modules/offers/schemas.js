@@ -15,7 +15,7 @@ import { opportunitySchema } from '../opportunities/schemas.js';
 import { paySchema, windowMinutesSchema } from '../opportunities/termSchemas.js';
 import { userSummarySchema } from '../users/summary.js';
 
-const MAX_OFFERS_PER_REQUEST = 500;
+export const MAX_OFFERS_PER_REQUEST = 500;
 
 const offerStatusSchema = z.enum(['sent', 'accepted', 'declined', 'expired', 'cancelled']);
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Field, IconButton, IconTile, ListRow } from '../../../components';
-import { MAX_UPLOAD_MEGABYTES } from '../../../constants/uploadLimits';
+import { MAX_UPLOAD_MEGABYTES } from '../../../constants/generated/limits';
 import { useFormat } from '../../../hooks/useFormat';
 import { joinDetails } from '../../../utils/text';
 import { useFileActions } from '../hooks/useFileActions';

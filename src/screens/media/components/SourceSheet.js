@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { ActionSheet } from '../../../components';
-import { MAX_VIDEO_MINUTES } from '../../../constants/uploadLimits';
+import { MAX_VIDEO_MINUTES } from '../../../constants/generated/limits';
 import { useLinks } from '../../../hooks/useLinks';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { confirmAction } from '../../../store/overlayStore';

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, EmptyState, Notice, QueryList, Screen, SearchField } from '../../../components';
+import { MAX_OFFERS_PER_REQUEST } from '../../../constants/generated/limits';
 import { SCREENS } from '../../../constants/screens';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { useUnsavedChangesPrompt } from '../../../hooks/useUnsavedChangesPrompt';
@@ -15,8 +16,6 @@ import { OfferWindowField } from './OfferWindowField';
 import { SelectionHeader } from './SelectionHeader';
 
 const MIN_SEARCHABLE_COUNT = 15;
-// The server's limit for one request, which sends all of its offers or none.
-const MAX_OFFER_COUNT = 500;
 
 function NoCandidates({ companyId, isSearching }) {
   const { t } = useTranslation('offers');
@@ -66,7 +65,7 @@ export function OfferSelection({ opportunity, openings, candidatesQuery, isSendi
   const eligibleIds = eligible.map(({ userId }) => userId);
   const unselectedIds = eligibleIds.filter((id) => !positionByUserId.has(id));
   const selectedIds = eligibleIds.filter((id) => positionByUserId.get(id) === positionCode);
-  const addableIds = unselectedIds.slice(0, Math.max(MAX_OFFER_COUNT - offers.length, 0));
+  const addableIds = unselectedIds.slice(0, Math.max(MAX_OFFERS_PER_REQUEST - offers.length, 0));
   const bulkAction =
     addableIds.length === 0 && selectedIds.length > 0
       ? { label: t('actions.clear'), onPress: () => setSelected(selectedIds, positionCode, false) }
@@ -112,14 +111,14 @@ export function OfferSelection({ opportunity, openings, candidatesQuery, isSendi
   );
   const footer = (
     <>
-      {offers.length >= MAX_OFFER_COUNT ? (
-        <Notice tone="warning" message={t('selection.limit', { count: MAX_OFFER_COUNT })} />
+      {offers.length >= MAX_OFFERS_PER_REQUEST ? (
+        <Notice tone="warning" message={t('selection.limit', { count: MAX_OFFERS_PER_REQUEST })} />
       ) : null}
       <OfferWindowField value={windowMinutes} onChange={setWindowMinutes} />
       <Button
         icon="flash"
         label={t('selection.send', { count: offers.length })}
-        isDisabled={offers.length === 0 || offers.length > MAX_OFFER_COUNT}
+        isDisabled={offers.length === 0 || offers.length > MAX_OFFERS_PER_REQUEST}
         isLoading={sending.isPending}
         onPress={() => sending.mutate({ offers, windowMinutes, backfill })}
       />
