@@ -12,11 +12,13 @@ defineScreenshots('assignment', async ({ users, openApp, capture, translate }) =
 
   await openLink(page, `assignments/${offerId}`);
   await capture(page, 'assignment');
-  await getText(
-    page,
-    translate('Withdraw from assignment', 'Retirarme de la asignación'),
-  ).scrollIntoViewIfNeeded();
+  const withdrawLabel = translate('Withdraw from assignment', 'Retirarme de la asignación');
+  await getText(page, withdrawLabel).scrollIntoViewIfNeeded();
   await capture(page, 'assignment-end');
+
+  await pressButton(page, withdrawLabel);
+  await capture(page, 'assignment-withdraw');
+  await pressButton(page, translate('Close', 'Cerrar'));
 
   await pressButton(page, translate('On my way', 'En camino'));
   await capture(page, 'assignment-on-my-way-sheet');

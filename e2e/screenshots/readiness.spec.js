@@ -22,8 +22,10 @@ defineScreenshots('readiness', async ({ server, users, openApp, capture, transla
 defineScreenshots('checklists', async ({ server, users, openApp, capture, translate }) => {
   const workerPage = await openApp(users.firstYear);
   await openTab(workerPage, 'Rosters');
-  await workerPage.getByRole('button', { name: /Prepárate/ }).click();
-  await workerPage.getByRole('button', { name: 'Ocultar esta lista' }).scrollIntoViewIfNeeded();
+  await workerPage.getByRole('button', { name: translate('Get ready', 'Prepárate') }).click();
+  await workerPage
+    .getByRole('button', { name: translate('Hide this list', 'Ocultar esta lista') })
+    .scrollIntoViewIfNeeded();
   await capture(workerPage, 'worker-checklist');
 
   const company = await server.createCompany({ name: 'Three Rivers Forestry' });

@@ -15,8 +15,7 @@ const VARIANTS = {
   },
 };
 
-async function applyLongSpanishText({ database }) {
-  await database('users').update({ language: 'es' });
+async function applyLongNames({ database }) {
   await database('users').whereLike('displayName', 'M%').update({ displayName: LONG_PERSON_NAME });
   await database('companies').whereLike('name', 'Juniper%').update({ name: LONG_COMPANY_NAME });
 }
@@ -31,7 +30,8 @@ export function defineScreenshots(title, run) {
     test(`${title} (${variant})`, async ({ server, openApp }) => {
       const isSpanish = variant === 'narrow';
       const users = await server.seed();
-      if (isSpanish) await applyLongSpanishText(server.context);
+      await server.context.database('users').update({ language: isSpanish ? 'es' : 'en' });
+      if (isSpanish) await applyLongNames(server.context);
 
       async function capture(page, name, { isLoading = false } = {}) {
         if (!isLoading) await waitUntilLoaded(page);
