@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button, getVisibleData, QueryView, Screen, ScrollBody } from '../../components';
 import { useUnsavedChangesPrompt } from '../../hooks/useUnsavedChangesPrompt';
 import { useCompany, useUpdateCompany } from '../../queries/companyQueries';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { CompanyFields } from './components/CompanyFields';
 
 function CompanyEditForm({ company, query }) {
@@ -11,7 +12,7 @@ function CompanyEditForm({ company, query }) {
   const { logoKey, name, type, region, description } = company;
   const [isUploading, setIsUploading] = useState(false);
   const form = useForm({ defaultValues: { logoKey, name, type, region, description } });
-  const { isDirty, dirtyFields } = form.formState;
+  const { isDirty, defaultValues } = form.formState;
   const closeForm = useUnsavedChangesPrompt(isDirty || isUploading);
   const update = useUpdateCompany(company.id, {
     form,
@@ -19,11 +20,8 @@ function CompanyEditForm({ company, query }) {
     onSuccess: () => closeForm(),
   });
 
-  // Unedited fields are left out, so that they cannot undo another admin's change.
   const submit = form.handleSubmit((values) =>
-    update.mutate(
-      Object.fromEntries(Object.entries(values).filter(([field]) => dirtyFields[field])),
-    ),
+    update.mutate(pickChangedFields(values, defaultValues)),
   );
 
   return (

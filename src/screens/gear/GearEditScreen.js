@@ -13,6 +13,7 @@ import { useClientRequestId } from '../../hooks/useClientRequestId';
 import { useUnsavedChangesPrompt } from '../../hooks/useUnsavedChangesPrompt';
 import { useCreateGearItem, useGearItem, useUpdateGearItem } from '../../queries/gearQueries';
 import { getFieldRules } from '../../utils/fieldRules';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { ConditionField } from './components/ConditionField';
 
 function getFormValues({ name = '', serial, condition = 'good', dueBack = null } = {}) {
@@ -25,7 +26,7 @@ function GearForm({ companyId, item }) {
   const form = useForm({ defaultValues: getFormValues(item) });
   const {
     control,
-    formState: { isDirty, dirtyFields },
+    formState: { isDirty, defaultValues },
   } = form;
   const closeForm = useUnsavedChangesPrompt(isDirty);
   const clientRequestId = useClientRequestId();
@@ -35,9 +36,7 @@ function GearForm({ companyId, item }) {
 
   const saveItem = form.handleSubmit(({ dueBack, ...fields }) => {
     if (!item) return creation.mutate({ ...fields, clientRequestId });
-    // Only edited fields are sent, so that another admin's return or issue is not overwritten.
-    const entries = Object.entries({ ...fields, dueBack }).filter(([name]) => dirtyFields[name]);
-    return update.mutate(Object.fromEntries(entries));
+    return update.mutate(pickChangedFields({ ...fields, dueBack }, defaultValues));
   });
 
   return (

@@ -6,6 +6,7 @@ import {
   splitTimestamp,
 } from '../../utils/dates';
 import { parseNumber } from '../../utils/fieldRules';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { buildPayValues, parsePayValues } from './components/PayFields';
 import { countPeople } from './components/PositionsField';
 
@@ -89,28 +90,28 @@ export function compareWallClocks(first, second) {
   return `${first.date} ${first.time}`.localeCompare(`${second.date} ${second.time}`);
 }
 
-// The form drops seconds. An untouched time keeps them, so workers are not told that it changed.
-function buildTimestamp(wallClock, timeZone, savedTimestamp) {
-  const isUnchanged =
-    savedTimestamp && compareWallClocks(splitTimestamp(savedTimestamp, timeZone), wallClock) === 0;
-  return isUnchanged ? savedTimestamp : joinTimestamp(wallClock, timeZone);
-}
-
-/** Converts form `values` to API input. `saved` is the opportunity that is being edited, if any. */
-export function buildOpportunityInput(values, { timeZone, reportTimeZone }, saved) {
+/** Converts form `values` to API input. */
+export function buildOpportunityInput(values, { timeZone, reportTimeZone }) {
   const { payAmount, payUnit, startsAt, endsAt, reportAt, ...fields } = values;
   const isJob = values.kind === 'job';
   const positions = isJob ? values.positions : [];
   return {
     ...fields,
-    startsAt: buildTimestamp(startsAt, timeZone, saved?.startsAt),
-    endsAt: buildTimestamp(endsAt, timeZone, saved?.endsAt),
-    reportAt:
-      values.urgent && reportAt.date
-        ? buildTimestamp(reportAt, reportTimeZone, saved?.reportAt)
-        : null,
+    startsAt: joinTimestamp(startsAt, timeZone),
+    endsAt: joinTimestamp(endsAt, timeZone),
+    reportAt: values.urgent && reportAt.date ? joinTimestamp(reportAt, reportTimeZone) : null,
     positions,
     positionsNeeded: countPeople(positions) || parseNumber(values.positionsNeeded),
     pay: isJob ? parsePayValues({ payAmount, payUnit }) : null,
   };
+}
+
+/** Returns the API input for what differs between form `values` and `opened`, the form's record. */
+export function buildOpportunityChanges(values, timeZones, opened) {
+  const { timeZone, reportTimeZone } = opened;
+  const openedTimeZones = { timeZone, reportTimeZone: reportTimeZone ?? timeZone };
+  return pickChangedFields(
+    buildOpportunityInput(values, timeZones),
+    buildOpportunityInput(buildEditValues(opened), openedTimeZones),
+  );
 }

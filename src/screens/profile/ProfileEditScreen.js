@@ -7,6 +7,7 @@ import { getRole } from '../../navigation/screenTable';
 import { useAccount, useUpdateAccount } from '../../queries/accountQueries';
 import { setPreferences } from '../../store/preferenceStore';
 import { getFieldRules, parseNumber } from '../../utils/fieldRules';
+import { pickChangedFields } from '../../utils/pickChangedFields';
 import { LocationField } from '../location/components/LocationField';
 import { PhotoField } from '../media/components/PhotoField';
 import { LanguagesField } from './components/LanguagesField';
@@ -28,7 +29,7 @@ function buildFormValues(account) {
   };
 }
 
-function buildChanges(values) {
+function buildInput(values) {
   return {
     ...values,
     phone: values.phone.trim() || null,
@@ -127,9 +128,10 @@ export function ProfileEditScreen({ route }) {
       if (!isFirstRole) closeForm();
     },
   });
-  const submit = form.handleSubmit((values) =>
-    update.mutate({ ...buildChanges(values), ...(addsWorkerRole && { isWorker: true }) }),
-  );
+  const submit = form.handleSubmit((values) => {
+    const changes = pickChangedFields(buildInput(values), buildInput(form.formState.defaultValues));
+    update.mutate({ ...changes, ...(addsWorkerRole && { isWorker: true }) });
+  });
 
   return (
     <Screen

@@ -94,7 +94,7 @@ describe('CrewEditScreen', () => {
     await pressButton('Save crew');
     await screen.findByText('Crew saved');
 
-    expect(listRequests('PATCH /crews/crew-1')[0].body.memberIds).toEqual(['carla']);
+    expect(listRequests('PATCH /crews/crew-1')[0].body).toEqual({ memberIds: ['carla'] });
   });
 
   it('deletes the crew after a confirmation', async () => {

@@ -7,6 +7,7 @@ import { useUnsavedChangesPrompt } from '../../../hooks/useUnsavedChangesPrompt'
 import { useDeleteCrew, useSaveCrew } from '../../../queries/crewQueries';
 import { confirmAction } from '../../../store/overlayStore';
 import { getFieldRules } from '../../../utils/fieldRules';
+import { pickChangedFields } from '../../../utils/pickChangedFields';
 import { PositionsField } from '../../opportunities/components/PositionsField';
 import { formatPositions, getCrewPositions } from '../positions';
 import { listTemplateResources } from '../resources';
@@ -19,6 +20,10 @@ function buildFormValues(crew) {
     positions: getCrewPositions(crew),
     users: crew.members.map(({ user }) => user),
   };
+}
+
+function buildInput({ users, ...values }) {
+  return { ...values, memberIds: users.map(({ id }) => id) };
 }
 
 /** Edits `crew`, or creates one without it. */
@@ -50,9 +55,12 @@ export function CrewForm({ companyId, crew }) {
     onSuccess: () => closeForm(() => navigation.popToTop()),
   });
 
-  const saveCrew = form.handleSubmit(({ users, ...values }) =>
-    saving.mutate({ ...values, memberIds: users.map(({ id }) => id) }),
-  );
+  const saveCrew = form.handleSubmit((values) => {
+    const input = buildInput(values);
+    saving.mutate(
+      crew ? pickChangedFields(input, buildInput(form.formState.defaultValues)) : input,
+    );
+  });
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -18,7 +19,7 @@ import { useUnsavedChangesPrompt } from '../../../hooks/useUnsavedChangesPrompt'
 import { useSaveOpportunity, useTimeZoneLookup } from '../../../queries/opportunityQueries';
 import { showToast } from '../../../store/toastStore';
 import { getFieldRules } from '../../../utils/fieldRules';
-import { buildOpportunityInput } from '../opportunityForm';
+import { buildOpportunityChanges, buildOpportunityInput } from '../opportunityForm';
 import { OpeningsSection } from './OpeningsSection';
 import { ReportSection } from './ReportSection';
 import { ScheduleSection } from './ScheduleSection';
@@ -33,6 +34,7 @@ export function OpportunityForm({ title, companyId, saved, defaultValues }) {
   const findTimeZone = useTimeZoneLookup();
   const form = useForm({ defaultValues });
   const { control } = form;
+  const [opened] = useState(saved);
   const [kind, isUrgent] = useWatch({ control, name: ['kind', 'urgent'] });
   const closeForm = useUnsavedChangesPrompt(form.formState.isDirty);
   const isPublished = Boolean(saved) && saved.status !== 'draft';
@@ -40,8 +42,10 @@ export function OpportunityForm({ title, companyId, saved, defaultValues }) {
   async function buildInput({ values, status }) {
     const timeZone = await findTimeZone(values.location);
     const reportTimeZone = await findTimeZone(values.reportLocation ?? values.location);
-    const input = { ...buildOpportunityInput(values, { timeZone, reportTimeZone }, saved), status };
-    return saved ? input : { ...input, companyId, clientRequestId };
+    const timeZones = { timeZone, reportTimeZone };
+    return opened
+      ? { ...buildOpportunityChanges(values, timeZones, opened), status }
+      : { ...buildOpportunityInput(values, timeZones), status, companyId, clientRequestId };
   }
 
   const saving = useSaveOpportunity(saved?.id, {

@@ -20,6 +20,15 @@ it('saves a cleared phone number as null', async () => {
   expect(listRequests('PATCH /me')[0].body.phone).toBeNull();
 });
 
+it('sends only the edited field', async () => {
+  const { listRequests } = await renderEditor();
+
+  fireEvent.changeText(screen.getByLabelText('About you'), 'Sawyer');
+  await pressButton('Save');
+
+  expect(listRequests('PATCH /me')[0].body).toEqual({ bio: 'Sawyer' });
+});
+
 it('refuses an incomplete phone number', async () => {
   await renderEditor();
 
