@@ -1,11 +1,21 @@
-import { fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { Platform } from 'react-native';
+import { pressButton } from '../../../test/support/pressElement';
 import { renderScreen } from '../../../test/support/renderScreen';
+import { Button } from '../../components';
 import { DatePicker } from '../DatePicker';
 
-jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
 
-const getSystemPicker = () => screen.UNSAFE_getByType('DateTimePicker');
+const getAndroidOptions = () => DateTimePickerAndroid.open.mock.lastCall[0];
+
+beforeEach(() => DateTimePickerAndroid.open.mockClear());
 
 async function renderPicker(props) {
   const handlers = { onConfirm: jest.fn(), onCancel: jest.fn() };
@@ -14,8 +24,10 @@ async function renderPicker(props) {
 }
 
 async function pickValue(localDate) {
-  fireEvent(getSystemPicker(), 'valueChange', {}, localDate);
-  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Done' }));
+  if (Platform.OS === 'android') return getAndroidOptions().onValueChange({}, localDate);
+
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, localDate);
+  return pressButton('Done');
 }
 
 it('returns the picked calendar date', async () => {
@@ -37,8 +49,27 @@ it('returns the picked wall-clock time', async () => {
 it('cancels when the picker is dismissed', async () => {
   const { onCancel } = await renderPicker({ mode: 'date', value: '2027-08-09' });
 
-  if (Platform.OS === 'ios') await userEvent.press(screen.getByRole('button', { name: 'Close' }));
-  else fireEvent(getSystemPicker(), 'dismiss');
+  if (Platform.OS === 'ios') await pressButton('Close');
+  else getAndroidOptions().onDismiss();
 
   expect(onCancel).toHaveBeenCalledTimes(1);
 });
+
+if (Platform.OS === 'android') {
+  it('does not reopen the dialog when its parent renders again', async () => {
+    function PollingScreen() {
+      const [renderCount, setRenderCount] = useState(1);
+      return (
+        <>
+          <Button label="Poll" onPress={() => setRenderCount(renderCount + 1)} />
+          <DatePicker mode="date" value="2027-08-09" onConfirm={jest.fn()} onCancel={jest.fn()} />
+        </>
+      );
+    }
+    await renderScreen(PollingScreen);
+
+    await pressButton('Poll');
+
+    expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
+  });
+}
