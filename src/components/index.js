@@ -30,6 +30,7 @@ export { SectionHeader, Section } from './Section';
 export { SegmentedControl } from './SegmentedControl';
 export { SelectableRow } from './SelectableRow';
 export { Sheet } from './Sheet';
+export { SheetScrollView } from './SheetScrollView';
 export { Skeleton } from './Skeleton';
 export { SwitchRow } from './SwitchRow';
 export { Text } from './Text';

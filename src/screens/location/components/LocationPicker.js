@@ -1,8 +1,16 @@
 import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Badge, Button, Column, FormField, FormSheet, Notice } from '../../../components';
+import { StyleSheet, View } from 'react-native';
+import {
+  Badge,
+  Button,
+  Column,
+  FormField,
+  FormSheet,
+  Notice,
+  SheetScrollView,
+} from '../../../components';
 import { RADIUS, SPACING } from '../../../constants/tokens';
 import { usePlatform } from '../../../hooks/usePlatform';
 import { getFieldRules } from '../../../utils/fieldRules';
@@ -53,7 +61,7 @@ function LocationForm({ form, onConfirm }) {
 
   return (
     <Column fill style={styles.picker}>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <SheetScrollView contentContainerStyle={styles.content}>
         {MapView ? (
           <View style={styles.map}>
             <MapView
@@ -113,7 +121,7 @@ function LocationForm({ form, onConfirm }) {
           enterKeyHint="done"
           onSubmitEditing={confirmLocation}
         />
-      </ScrollView>
+      </SheetScrollView>
       <Button label={t('actions.done')} onPress={confirmLocation} />
     </Column>
   );
