@@ -1,3 +1,6 @@
+// A zone with an offset and daylight saving time, as most users' phones have.
+process.env.TZ = 'America/Los_Angeles';
+
 const TRANSFORMED_PACKAGES = [
   '(jest-)?react-native',
   '@react-native',

@@ -1,5 +1,12 @@
-import { addDays, differenceInCalendarDays, eachDayOfInterval, format, parseISO } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import {
+  addDays,
+  addMilliseconds,
+  differenceInCalendarDays,
+  eachDayOfInterval,
+  format,
+  parseISO,
+} from 'date-fns';
+import { formatInTimeZone, fromZonedTime, getTimezoneOffset } from 'date-fns-tz';
 
 // A "date" is a 'YYYY-MM-DD' string, a "time" is 'HH:mm' and a "timestamp" is an ISO instant.
 const DATE_PATTERN = 'yyyy-MM-dd';
@@ -29,8 +36,10 @@ export function listDates(firstDate, lastDate) {
 
 /** Returns the wall-clock `{ date, time }` of `timestamp` in `timeZone`. */
 export function splitTimestamp(timestamp, timeZone) {
-  const [date, time] = formatInTimeZone(timestamp, timeZone, `${DATE_PATTERN} HH:mm`).split(' ');
-  return { date, time };
+  // formatInTimeZone's own time is an hour late within the daylight saving gap of the phone's zone.
+  const offsetMs = getTimezoneOffset(formatInTimeZone(timestamp, timeZone, 'xxx'));
+  const wallClock = addMilliseconds(timestamp, offsetMs).toISOString();
+  return { date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
 }
 
 /** Returns the timestamp of a wall-clock `{ date, time }` in `timeZone`. */

@@ -18,6 +18,10 @@ it("splits a timestamp into the location's date and time", () => {
   });
 });
 
+it("splits a time that the phone's own zone skips", () => {
+  expect(splitTimestamp('2027-03-14T09:30:00Z', 'America/Phoenix').time).toBe('02:30');
+});
+
 it('shows a time with its zone name, on one line', () => {
   expect(createFormatters('en').formatTime('2027-08-10T06:00:00Z', 'America/Los_Angeles')).toBe(
     '11:00\u00A0PM\u00A0PDT',
