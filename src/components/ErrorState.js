@@ -1,12 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { translateError } from '../i18n/translateError';
+import { isMissingError } from '../services/ApiError';
 import { EmptyState } from './EmptyState';
-
-/** True when the record was deleted or access to it ended, so cached data must not be shown. */
-export function isMissingError(error) {
-  return [403, 404].includes(error?.status);
-}
 
 /** Explains why `query` has nothing to show. */
 export function ErrorState({ query }) {

@@ -1,4 +1,5 @@
-import { ErrorState, isMissingError } from './ErrorState';
+import { isMissingError } from '../services/ApiError';
+import { ErrorState } from './ErrorState';
 import { ScrollBody } from './ScrollBody';
 import { Skeleton } from './Skeleton';
 

@@ -10,6 +10,7 @@ import {
   updateApplication,
   withdrawApplication,
 } from '../services/applicationService';
+import { mapListItems } from './mapListItems';
 import { opportunityKeys } from './opportunityQueries';
 
 const applicationKeys = {
@@ -57,22 +58,13 @@ export function useWithdrawApplication(options) {
   return useOwnApplicationMutation(withdrawApplication, options);
 }
 
-function replaceApplicant(list, applicant) {
-  const replaceInPage = (page) => ({
-    ...page,
-    items: page.items.map((item) => (item.id === applicant.id ? applicant : item)),
-  });
-  return list && { ...list, pages: list.pages.map(replaceInPage) };
-}
-
 function useAnswerMutation(mutationFn, options) {
   const queryClient = useQueryClient();
   return useApiMutation({
     mutationFn,
     updateCache: (applicant) =>
-      queryClient.setQueriesData(
-        { queryKey: applicationKeys.applicants(applicant.opportunityId) },
-        (list) => replaceApplicant(list, applicant),
+      mapListItems(queryClient, applicationKeys.applicants(applicant.opportunityId), (items) =>
+        items.map((item) => (item.id === applicant.id ? applicant : item)),
       ),
     ...options,
   });

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { isFuture } from 'date-fns';
+import { isMissingError } from '../services/ApiError';
 import { useSessionStore } from '../store/sessionStore';
 
 // Android's AsyncStorage cannot read a value over 2 MB; a UTF-16 unit takes at most 3 bytes.
@@ -48,8 +49,7 @@ export function serializeCache(persistedClient) {
 }
 
 function shouldStoreQuery({ state, meta }) {
-  const isAccessLost = [403, 404].includes(state.error?.status);
-  return state.data !== undefined && !isAccessLost && !meta?.isTransient;
+  return state.data !== undefined && !isMissingError(state.error) && !meta?.isTransient;
 }
 
 export function createPersistOptions(userId) {

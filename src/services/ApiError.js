@@ -19,3 +19,8 @@ export function createResponseError(status, body) {
   const code = status >= 500 ? 'unavailable' : 'unknown';
   return new ApiError({ code, message: `response status ${status}`, ...body?.error, status });
 }
+
+/** True when the record was deleted or access to it ended, so cached data must not be shown. */
+export function isMissingError(error) {
+  return [403, 404].includes(error?.status);
+}
