@@ -4,4 +4,7 @@ export const MAX_PHOTO_EDGE = 2048;
 export const MAX_IMPORT_BYTES = 1048576;
 export const MAX_OFFERS_PER_REQUEST = 500;
 export const MAX_POST_CHARACTER_COUNT = 2000;
+export const MAX_POST_PHOTO_COUNT = 4;
 export const MIN_USER_SEARCH_LENGTH = 2;
+export const JOIN_CODE_LENGTH = 8;
+export const EXPIRY_WARNING_DAYS = 30;

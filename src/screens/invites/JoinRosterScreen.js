@@ -12,6 +12,7 @@ import {
   Text,
   TextField,
 } from '../../components';
+import { JOIN_CODE_LENGTH } from '../../constants/generated/limits';
 import { TABS } from '../../constants/screens';
 import { useFormat } from '../../hooks/useFormat';
 import { useOpenTab } from '../../hooks/useOpenTab';
@@ -20,7 +21,7 @@ import { useCreateJoinRequest, useJoinCodeCompany } from '../../queries/membersh
 import { setPreferences } from '../../store/preferenceStore';
 import { PhoneSharingField } from '../profile/components/PhoneSharingField';
 import { usePhoneSharing } from '../profile/hooks/usePhoneSharing';
-import { JOIN_CODE_LENGTH, parseJoinCode } from './joinCodes';
+import { parseJoinCode } from './joinCodes';
 
 function JoinForm({ initialText }) {
   const { t } = useTranslation('invites');

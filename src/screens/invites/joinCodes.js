@@ -1,4 +1,4 @@
-export const JOIN_CODE_LENGTH = 8;
+import { JOIN_CODE_LENGTH } from '../../constants/generated/limits';
 
 /** Extracts the code from what was typed or pasted: the code in any case, or a join link. */
 export function parseJoinCode(text) {

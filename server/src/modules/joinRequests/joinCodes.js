@@ -7,13 +7,13 @@ import { buildAppLink } from '../notifications/appLinks.js';
 
 // Omits 0, 1, I, L and O, which are confused when a code is read aloud or handwritten.
 const CODE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
-const CODE_LENGTH = 8;
+export const JOIN_CODE_LENGTH = 8;
 
 export const CODE_LOOKUP_LIMIT = { name: 'joinCodeLookups', points: 20, durationSeconds: 60 * 60 };
 
 function generateCode() {
   return Array.from(
-    { length: CODE_LENGTH },
+    { length: JOIN_CODE_LENGTH },
     () => CODE_ALPHABET[randomInt(CODE_ALPHABET.length)],
   ).join('');
 }

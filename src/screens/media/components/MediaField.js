@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Column, Field } from '../../../components';
+import { MAX_POST_PHOTO_COUNT } from '../../../constants/generated/limits';
 import { showToast } from '../../../store/toastStore';
 import { useUploads } from '../hooks/useUploads';
 import { AddButton } from './AddButton';
@@ -18,7 +19,7 @@ export function MediaField({
   value,
   onChange,
   onBusyChange,
-  maxPhotoCount = 4,
+  maxPhotoCount = MAX_POST_PHOTO_COUNT,
   ref,
   ...fieldProps
 }) {

@@ -1,13 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../../components';
+import { EXPIRY_WARNING_DAYS } from '../../../constants/generated/limits';
 import { countDaysBetween, getToday } from '../../../utils/dates';
-
-const EXPIRY_WARNING_DAY_COUNT = 30;
 
 function describeExpiry(t, expiresOn) {
   const dayCount = expiresOn ? countDaysBetween(getToday(), expiresOn) : Infinity;
   if (dayCount < 0) return { tone: 'danger', icon: 'alert', label: t('expiry.expired') };
-  if (dayCount > EXPIRY_WARNING_DAY_COUNT) {
+  if (dayCount > EXPIRY_WARNING_DAYS) {
     return { tone: 'success', icon: 'checkmark', label: t('expiry.valid') };
   }
   const label = dayCount === 0 ? t('expiry.today') : t('expiry.daysLeft', { count: dayCount });
