@@ -1,14 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SPACING } from '../constants/tokens';
+import { SPACING, TAB_BAR_HEIGHT } from '../constants/tokens';
 import { useStyles } from '../hooks/useStyles';
 import { useTheme } from '../hooks/useTheme';
 import { selectIsOffline, useConnectionStore } from '../store/connectionStore';
-import { setToastRaised } from '../store/toastStore';
+import { setFooterTop } from '../store/toastStore';
 import { OfflineBanner } from './OfflineBanner';
 import { StackHeader, TabHeader } from './ScreenHeader';
 
@@ -38,11 +38,12 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const isOffline = useConnectionStore(selectIsOffline);
-  const hasTabFooter = Boolean(isTab && footer);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const footerTop = footer ? footerHeight + (isTab ? TAB_BAR_HEIGHT : -insets.bottom) : 0;
 
   useEffect(() => {
-    if (isFocused) setToastRaised(hasTabFooter);
-  }, [hasTabFooter, isFocused]);
+    if (isFocused) setFooterTop(footerTop);
+  }, [footerTop, isFocused]);
 
   const Header = isTab ? TabHeader : StackHeader;
   const bottomInset = isTab ? 0 : insets.bottom;
@@ -69,7 +70,12 @@ export function Screen({
       <View style={[styles.content, isTab && isOffline && styles.belowBanner]}>{children}</View>
       {hasHero ? offlineBanner : null}
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}>{footer}</View>
+        <View
+          onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+          style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
+        >
+          {footer}
+        </View>
       ) : (
         <View style={{ height: bottomInset }} />
       )}

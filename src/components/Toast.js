@@ -12,16 +12,17 @@ import { Touchable } from './Touchable';
 
 const DISPLAY_DURATION_MS = 4_000;
 const ACTION_DISPLAY_DURATION_MS = 8_000;
-// Clears the tab bar or a Screen's footer; the raised offset clears both.
-const BOTTOM_OFFSET = 88;
-const RAISED_BOTTOM_OFFSET = 148;
+// Clears the tab bar, or the button at the bottom of a sheet.
+const MIN_BOTTOM_OFFSET = 88;
 
 /** Rendered by OverlayHost; show it with `showToast`. */
 export function Toast() {
   const styles = useStyles(createStyles);
   const { bottom } = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
-  const offset = useToastStore((state) => (state.isRaised ? RAISED_BOTTOM_OFFSET : BOTTOM_OFFSET));
+  const offset = useToastStore((state) =>
+    Math.max(MIN_BOTTOM_OFFSET, state.footerTop + SPACING.md),
+  );
 
   useEffect(() => {
     if (!toast) return undefined;

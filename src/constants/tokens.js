@@ -3,6 +3,7 @@ export const RADIUS = { chip: 10, control: 12, card: 14, sheet: 20, round: 999 }
 export const CONTROL_HEIGHT = 52;
 export const TOUCH_TARGET_SIZE = 44;
 export const HEADER_HEIGHT = 52;
+export const TAB_BAR_HEIGHT = 60;
 
 export const TYPOGRAPHY = {
   display: { fontSize: 36, lineHeight: 42, fontWeight: '700', letterSpacing: -0.8 },

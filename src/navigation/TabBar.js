@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text, Touchable } from '../components';
 import { TABS } from '../constants/screens';
-import { RADIUS, SPACING, TOUCH_TARGET_SIZE } from '../constants/tokens';
+import { RADIUS, SPACING, TAB_BAR_HEIGHT, TOUCH_TARGET_SIZE } from '../constants/tokens';
 import { useStyles } from '../hooks/useStyles';
 import { useUnreadCount } from '../queries/notificationQueries';
 
@@ -86,9 +86,10 @@ const createStyles = ({ colors }) =>
     tab: {
       flexGrow: 1,
       minWidth: TOUCH_TARGET_SIZE,
+      height: TAB_BAR_HEIGHT,
       alignItems: 'center',
+      justifyContent: 'center',
       gap: 1,
-      paddingVertical: SPACING.sm,
     },
     label: { fontSize: 11 },
     badge: {

@@ -1,10 +1,10 @@
 import { create } from 'zustand';
 
-/** `isRaised` is true while the visible screen has a footer above the tab bar. */
-export const useToastStore = create(() => ({ toast: null, isRaised: false }));
+/** `footerTop` is the distance from the bottom inset to the top of the visible screen's footer. */
+export const useToastStore = create(() => ({ toast: null, footerTop: 0 }));
 
-export function setToastRaised(isRaised) {
-  useToastStore.setState({ isRaised });
+export function setFooterTop(footerTop) {
+  useToastStore.setState({ footerTop });
 }
 
 /** @param {{ icon?: string, action?: { label: string, onPress: () => void } }} [options] */
