@@ -1,4 +1,4 @@
-import { fillField, openLink, openTab, pressButton } from '../support/actions.js';
+import { fillField, openLink, openTab, pressButton, restartApp } from '../support/actions.js';
 import { defineScreenshots } from '../support/screenshots.js';
 
 defineScreenshots('new callout', async ({ users, openApp, capture, translate }) => {
@@ -48,11 +48,11 @@ defineScreenshots('crews', async ({ server, users, openApp, capture, translate }
   await capture(page, 'crew-edit');
   await press('Choose members', 'Elegir miembros');
   await capture(page, 'crew-members');
-  await press('Close', 'Cerrar');
-  await press('Back', 'Atrás');
 
   await server.context.database('crews').delete();
-  await press('Back', 'Atrás');
+  await restartApp(page);
+  await openCrews();
+  await page.getByText(translate('No crews yet', 'Aún no hay cuadrillas')).waitFor();
   await capture(page, 'crews-empty');
   await press('New crew', 'Nueva cuadrilla');
   await press('Save crew', 'Guardar cuadrilla');
