@@ -4,12 +4,14 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-// Below this width, divided by the font scale, a badge beside the text leaves too little room.
+// Below these widths, divided by the font scale, the element leaves too little room for the text.
 const MIN_SIDE_BADGE_WIDTH = 360;
+const MIN_SIDE_BUTTON_WIDTH = 280;
 
 /**
  * `badge` moves under the text on a narrow screen; `trailing` stays at the end; `action` is a
- * separate control outside the pressable area. A pressable row with none of them shows a chevron.
+ * separate control outside the pressable area; `button` is one with a label, which moves below the
+ * row at large text sizes. A pressable row with none of them shows a chevron.
  */
 export function ListRow({
   leading,
@@ -20,17 +22,19 @@ export function ListRow({
   badge,
   trailing,
   action,
+  button,
   children,
   ...props
 }) {
   const { width, fontScale } = useWindowDimensions();
   const hasSideBadge = width / fontScale >= MIN_SIDE_BADGE_WIDTH;
+  const hasStackedButton = Boolean(button) && width / fontScale < MIN_SIDE_BUTTON_WIDTH;
   const Container = props.onPress ? Touchable : View;
-  const hasChevron = props.onPress && !badge && !action && trailing === undefined;
+  const hasChevron = props.onPress && !badge && !action && !button && trailing === undefined;
 
   return (
-    <View style={styles.row}>
-      <Container style={styles.content} {...props}>
+    <View style={hasStackedButton ? styles.stack : styles.row}>
+      <Container style={[styles.content, !hasStackedButton && styles.fill]} {...props}>
         {leading}
         <View style={styles.text}>
           <Text variant="bodyStrong" color={titleColor}>
@@ -48,6 +52,7 @@ export function ListRow({
         {hasChevron ? <Icon name="chevron-forward" size={18} color="muted" /> : trailing}
       </Container>
       {action}
+      {button}
     </View>
   );
 }
@@ -59,8 +64,9 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,
   },
+  stack: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
+  fill: { flex: 1 },
   content: {
-    flex: 1,
     minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',

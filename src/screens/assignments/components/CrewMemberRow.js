@@ -48,7 +48,7 @@ export const CrewMemberRow = memo(function CrewMemberRow({
           t(isActive(member) ? 'incident.leaves' : 'incident.left', { date }),
       )}
       badge={hasArrived ? null : <StageBadge stage={stage} />}
-      action={hasArrived ? <CheckInButton key={id} member={member} name={name} /> : null}
+      button={hasArrived ? <CheckInButton key={id} member={member} name={name} /> : null}
       onPress={() => onSelect(id)}
     />
   );

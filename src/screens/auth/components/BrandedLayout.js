@@ -27,7 +27,7 @@ function Banner() {
       <Contours x={width * 0.8} />
       <Row gap="md">
         <Image source={appMark} accessibilityLabel="" style={styles.mark} />
-        <Text role="heading" variant="display" color="onHeader">
+        <Text role="heading" variant="display" color="onHeader" allowFontScaling={false}>
           Handline
         </Text>
       </Row>

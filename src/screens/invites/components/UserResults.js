@@ -27,7 +27,7 @@ function UserResult({ companyId, user, rosterStatus }) {
         user.yearsExperience > 0 && t('rosters:member.seasons', { count: user.yearsExperience }),
       )}
       badge={status ? <StatusBadge status={status} /> : null}
-      action={
+      button={
         status ? null : (
           <Button
             variant="secondary"

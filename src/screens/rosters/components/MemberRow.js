@@ -39,7 +39,7 @@ export const MemberRow = memo(function MemberRow({ member }) {
       title={name}
       subtitle={describeMember(member, t)}
       badge={isRequest ? null : <MemberBadge member={member} />}
-      action={
+      button={
         isRequest ? <ApproveButton key={member.id} membershipId={member.id} name={name} /> : null
       }
       onPress={() => navigation.navigate(SCREENS.MEMBER, { membershipId: member.id })}
