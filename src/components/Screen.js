@@ -71,6 +71,7 @@ export function Screen({
       {hasHero ? offlineBanner : null}
       {footer ? (
         <View
+          key="footer"
           onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
           style={[styles.footer, { paddingBottom: bottomInset + SPACING.md }]}
         >
