@@ -2,6 +2,7 @@ import { runTransaction } from '../../database/runTransaction.js';
 import { notifyCompanyAdmins } from '../notifications/createNotifications.js';
 import { updateFillStatus } from '../offers/filling.js';
 import { lockOffers } from '../offers/lockOffers.js';
+import { findOpportunityRow } from '../opportunities/access.js';
 
 /** Builds a query on the unreleased assignments that have ended while their opportunity goes on. */
 function queryDepartures({ database, clock }) {
@@ -16,10 +17,7 @@ function queryDepartures({ database, clock }) {
 
 async function releaseDepartures(context, opportunityId) {
   const { database } = context;
-  const opportunity = await database('opportunities')
-    .where({ id: opportunityId })
-    .forNoKeyUpdate()
-    .first();
+  const opportunity = await findOpportunityRow(context, opportunityId, { lock: true });
   await lockOffers(context, { opportunityIds: [opportunityId] });
   const releasedCount = await database('offers')
     .whereIn('id', queryDepartures(context).where({ opportunityId }).select('offers.id'))

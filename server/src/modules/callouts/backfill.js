@@ -6,6 +6,7 @@ import { listCandidates } from '../offers/candidates.js';
 import { countOpenings } from '../offers/filling.js';
 import { isPending } from '../offers/offerState.js';
 import { sendOffers } from '../offers/sendOffers.js';
+import { findOpportunityRow } from '../opportunities/access.js';
 import { getSeniority, proposeMembers } from './proposeMembers.js';
 
 // Neither the member nor the admin said no, so the member can be asked again.
@@ -84,11 +85,7 @@ function notifyExhaustedPosition(context, { id, companyId, title }, positionCode
 export function backfillOpportunity(outerContext, { opportunityId }) {
   return runTransaction(outerContext, async (context) => {
     // The opportunity is missing when its company was deleted after the job was queued.
-    const opportunity = await context
-      .database('opportunities')
-      .where({ id: opportunityId })
-      .forNoKeyUpdate()
-      .first();
+    const opportunity = await findOpportunityRow(context, opportunityId, { lock: true });
     if (!opportunity || !isBackfillActive(opportunity, context.clock.now())) return;
 
     const openings = await countOpenings(context, opportunity);

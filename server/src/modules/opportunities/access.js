@@ -2,12 +2,17 @@ import { createNotFoundError } from '../../http/ApiError.js';
 import { requireCompanyAdmin } from '../companies/access.js';
 
 /**
- * Returns the `opportunities` row. Every transaction that changes an opportunity, its offers or
- * its applications first calls this with `lock: true`, so that such changes run one at a time.
+ * Returns the `opportunities` row, or undefined. Every transaction that changes an opportunity, its
+ * offers or its applications first passes `lock: true`, so that such changes run one at a time.
  */
-export async function getOpportunityRow({ database }, opportunityId, { lock = false } = {}) {
+export function findOpportunityRow({ database }, opportunityId, { lock = false } = {}) {
   const query = database('opportunities').where({ id: opportunityId }).first();
-  const opportunity = await (lock ? query.forNoKeyUpdate() : query);
+  return lock ? query.forNoKeyUpdate() : query;
+}
+
+/** Like findOpportunityRow, but throws a 404 for a missing row. */
+export async function getOpportunityRow(context, opportunityId, options) {
+  const opportunity = await findOpportunityRow(context, opportunityId, options);
   if (!opportunity) throw createNotFoundError('opportunity', opportunityId);
   return opportunity;
 }
